@@ -1,0 +1,15 @@
+import { z } from "zod";
+
+export const roleSchema = z.enum(["owner", "editor", "viewer"]);
+
+export type Role = z.infer<typeof roleSchema>;
+
+/** Start, close, edit and delete games. */
+export function canEditGames(role: Role): boolean {
+  return role !== "viewer";
+}
+
+/** Edit, share, replace and delete the group, and manage its members. */
+export function canManageGroup(role: Role): boolean {
+  return role === "owner";
+}
