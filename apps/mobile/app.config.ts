@@ -10,6 +10,11 @@ const DARK_BACKGROUND = "#0F0E0B";
 /** `appDirectory` is this file's directory, relative to the Expo project that uses the config. */
 export function createAppConfig(appDirectory: string): ExpoConfig {
   const assetsDirectory = `${appDirectory}/assets`;
+  // Optional because App Actions need a separate review by Google.
+  const appActionsPlugins: ExpoConfig["plugins"] =
+    process.env.ANDROID_APP_ACTIONS === "false"
+      ? []
+      : [[`${appDirectory}/plugins/with-app-actions.ts`, { applicationId: APPLICATION_ID }]];
 
   return {
     name: "Potright",
@@ -73,6 +78,7 @@ export function createAppConfig(appDirectory: string): ExpoConfig {
         },
       ],
       [`${appDirectory}/plugins/with-async-storage-size.ts`, { sizeMegabytes: 1024 }],
+      ...appActionsPlugins,
     ],
     // App Intents are only discovered in the app target, which is where inline modules compile.
     experiments: { inlineModules: { watchedDirectories: [`${appDirectory}/native/voice-ios`] } },
