@@ -3,7 +3,8 @@ import type { ErrorEvent, Exception, StackFrame } from "@sentry/react-native";
 const ERROR_CLASS_NAME = /^[A-Za-z]*(Error|Exception)$/;
 const FUNCTION_NAME = /^[\w$.<>?]+$/;
 // The iOS bundle, the Android bundle, or a web chunk with its content hash.
-const BUNDLE_FILE_NAME = /\/(main\.jsbundle|index\.android\.bundle|[\w-]+-[\da-f]{32}\.js)$/;
+const BUNDLE_FILE_NAME =
+  /(?:^|[/ ])(main\.jsbundle|index\.android\.bundle|[\w-]+-[\da-f]{32}\.js)$/;
 
 /**
  * Builds the outgoing event from an allow-list. Error messages, URLs and context can all hold a
@@ -33,13 +34,16 @@ function scrubException({ type, stacktrace }: Exception): Exception {
 // The stack parser also turns page URLs and lines of a multi-line message into frames.
 function scrubFrame(frame: StackFrame): StackFrame[] {
   const bundleFileName = frame.filename?.match(BUNDLE_FILE_NAME)?.[1];
-  if (bundleFileName === undefined) return [];
+  if (bundleFileName === undefined || frame.colno === undefined) return [];
+
+  // Hermes reports a zero-based bytecode offset, and Sentry expects a one-based column.
+  const isHermesFrame = !bundleFileName.endsWith(".js");
   return [
     {
       filename: `app:///${bundleFileName}`,
       function: frame.function?.match(FUNCTION_NAME)?.[0],
       lineno: frame.lineno,
-      colno: frame.colno,
+      colno: isHermesFrame ? frame.colno + 1 : frame.colno,
     },
   ];
 }

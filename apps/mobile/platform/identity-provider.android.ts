@@ -14,6 +14,9 @@ export function createIdentityProvider(settings: AppSettings): IdentityProvider 
       if (response.type === "cancelled") return null;
       if (!response.data) throw new Error(`Google sign-in returned "${response.type}"`);
 
+      // The library stores the token and the email address, which the app never reads again.
+      await GoogleOneTapSignIn.signOut().catch(() => undefined);
+
       const { idToken, user } = response.data;
       return {
         identityToken: idToken,

@@ -1,7 +1,9 @@
 import type { CreateSessionRequest } from "@potright/domain";
 import { randomUUID } from "expo-crypto";
+import { decodeJwt } from "jose/jwt/decode";
 
 import type { IdentityProvider } from "../services/identity-provider";
+import { selectDisplayName } from "./display-name";
 import { type AppSettings, requireGoogleWebClientId } from "./settings";
 
 const AUTHORIZATION_ENDPOINT = "https://accounts.google.com/o/oauth2/v2/auth";
@@ -57,5 +59,15 @@ function consumeRedirectResponse(): CreateSessionRequest | null {
   if (expectedState === null || response.get("state") !== expectedState) return null;
 
   const identityToken = response.get("id_token");
-  return identityToken ? { identityToken } : null;
+  return identityToken ? { identityToken, displayName: readDisplayName(identityToken) } : null;
+}
+
+function readDisplayName(identityToken: string): string | undefined {
+  try {
+    const claims = decodeJwt(identityToken);
+    return selectDisplayName([claims.name, claims.given_name]);
+  } catch {
+    // The API verifies the token and refuses a malformed one.
+    return undefined;
+  }
 }

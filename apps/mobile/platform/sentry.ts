@@ -22,7 +22,10 @@ export function initializeSentry(dsn: string, transport?: CrashTransport): Crash
     maxBreadcrumbs: 0,
     // The defaults record requests, console output, touches and device details.
     defaultIntegrations: false,
-    integrations: Platform.OS === "web" ? [] : createPhoneIntegrations(),
+    integrations:
+      Platform.OS === "web"
+        ? []
+        : [Sentry.reactNativeErrorHandlersIntegration({ onunhandledrejection: false })],
     beforeSend: scrubCrashEvent,
   });
 
@@ -31,11 +34,4 @@ export function initializeSentry(dsn: string, transport?: CrashTransport): Crash
       Sentry.captureException(error);
     },
   };
-}
-
-function createPhoneIntegrations() {
-  return [
-    Sentry.reactNativeErrorHandlersIntegration({ onunhandledrejection: false }),
-    Sentry.createReactNativeRewriteFrames(),
-  ];
 }
