@@ -1,0 +1,49 @@
+import { randomUUID } from "node:crypto";
+
+import { canManageGroup, type GroupImport, planImportAsNew } from "@potright/domain";
+
+import { listGameRecords } from "../repositories/game-reads";
+import type { WriteKey } from "../repositories/group-changes";
+import { updateGroup } from "../repositories/groups";
+import { deleteUnlistedPlayers, listPlayers } from "../repositories/players";
+import { requireRight } from "./access";
+import type { StorageContext } from "./context";
+import { runGroupWrite, saveGameRecords, savePlayers } from "./group-write";
+import { createGroup } from "./groups";
+import { createImportedRecord, planReplacementRecords } from "./replacement-records";
+
+export function importAsNewGroup(
+  context: StorageContext,
+  write: WriteKey,
+  source: GroupImport,
+): Promise<void> {
+  const { group, games } = planImportAsNew(source, write.groupId, randomUUID);
+  const nowMs = context.clock.now();
+  const records = games.map((game) => createImportedRecord(game, nowMs));
+  return createGroup(context, write, group, records);
+}
+
+export function replaceGroup(
+  context: StorageContext,
+  write: WriteKey,
+  source: GroupImport,
+): Promise<void> {
+  return runGroupWrite(context, write, async (groupWrite) => {
+    const { transaction, group, role, stamp, recordChange } = groupWrite;
+    requireRight(canManageGroup(role));
+    const stored = {
+      group: { ...group, players: await listPlayers(transaction, group.id) },
+      records: await listGameRecords(transaction, group.id, 0),
+    };
+    const replacement = planReplacementRecords(source, stored, context.clock.now());
+
+    await updateGroup(transaction, group.id, { name: replacement.group.name });
+    await savePlayers(transaction, replacement.group);
+    await saveGameRecords(transaction, replacement.records, stamp);
+    await deleteUnlistedPlayers(transaction, replacement.group);
+    await recordChange({
+      type: "group.changed",
+      gameCountDelta: source.games.length - group.gameCount,
+    });
+  });
+}

@@ -1,0 +1,8 @@
+export {
+  dropDatabase,
+  ensureDatabase,
+  getDatabaseUrl,
+  replaceDatabaseName,
+  runQuery,
+} from "./database-admin";
+export { type DevServer, type DevServerOptions, startDevServer } from "./dev-server";

@@ -1,0 +1,2 @@
+export { createDemoGroup } from "./demo-group";
+export { generateGroup } from "./generate-group";
