@@ -11,7 +11,9 @@ const STATE_KEY = "sign-in-state:v1";
 
 /**
  * The web implementation: Google's OpenID Connect redirect. Phones use the .ios and .android files.
- * Call it before the router mounts, because it removes Google's response from the page's URL.
+ *
+ * It removes Google's response from the page's URL. Call it before the router mounts, and pass the
+ * current URL as ExpoRoot's `location`: the default is read at import and would restore the token.
  */
 export function createIdentityProvider(settings: AppSettings): IdentityProvider {
   let redirectCredential = consumeRedirectResponse();
