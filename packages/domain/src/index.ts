@@ -20,5 +20,6 @@ export * from "./outcome";
 export * from "./sync/decide-game-write";
 export * from "./sync/merge-game";
 export * from "./sync/refusal";
+export * from "./sync/replacement-records";
 export * from "./sync/requests";
 export * from "./sync/responses";

@@ -3,16 +3,6 @@ import { createStartTime, type GameWrite, type OverwrittenResult } from "@potrig
 import type { QueuedWrites } from "../sync-engine";
 import type { EngineContext } from "./engine-context";
 
-const UUID_HALF_LENGTH = 18;
-
-/**
- * Every member derives the same id, so keeping a result twice yields one game. The game id is part
- * of it because the games of one import can share a `writeId`.
- */
-function deriveKeptGameId({ game, writeId }: OverwrittenResult): string {
-  return game.id.slice(0, UUID_HALF_LENGTH) + writeId.slice(UUID_HALF_LENGTH);
-}
-
 export function createQueuedWrites({
   outbox,
   snapshots,
@@ -92,13 +82,9 @@ export function createQueuedWrites({
       ),
 
     keepOverwrittenResult: async (groupId, result) => {
-      // With its original `updatedAt`, a late second copy cannot beat an edit of the first.
-      await queueGameWrite(
-        groupId,
-        { ...result.game, id: deriveKeptGameId(result) },
-        null,
-        result.updatedAt,
-      );
+      // Its `writeId` becomes the game id, so two members who keep one result create one game. With
+      // the original `updatedAt`, a late second copy cannot beat an edit of the first.
+      await queueGameWrite(groupId, { ...result.game, id: result.writeId }, null, result.updatedAt);
       await dismissOverwrittenResult(groupId, result);
     },
     dismissOverwrittenResult,

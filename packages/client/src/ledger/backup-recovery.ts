@@ -3,22 +3,15 @@ import {
   type GameRecord,
   type GroupPull,
   isSamePlayerSet,
-  isSameResult,
+  isSameGameContent,
 } from "@potright/domain";
 
 import type { ConfirmedGroup } from "./confirmed-group";
 import type { OutboxEntry, QueuedWrite } from "./outbox-entry";
 import { listRecords } from "./record-chunks";
 
-type GameContent = GameRecord["game"];
-
 function listVersions(records: readonly GameRecord[]) {
   return records.flatMap((record) => [record, ...record.overwritten]);
-}
-
-function isSameContent(left: GameContent, right: GameContent): boolean {
-  if (left.state === "closed" && right.state === "closed") return isSameResult(left, right);
-  return left.state === right.state;
 }
 
 /**
@@ -36,12 +29,12 @@ export function planBackupRecovery(
   if (!canEditGames(role) && !canEditGames(fullPull.role)) return [];
 
   const queuedVersions = outboxEntries.filter((entry) => entry.type === "writeGame");
-  const knownGames = new Map<string, GameContent[]>();
+  const knownGames = new Map<string, GameRecord["game"][]>();
   for (const { game } of [...listVersions(fullPull.records), ...queuedVersions]) {
     knownGames.set(game.id, [...(knownGames.get(game.id) ?? []), game]);
   }
   const missingVersions = listVersions(listRecords(cached.chunks)).filter(
-    ({ game }) => !knownGames.get(game.id)?.some((known) => isSameContent(known, game)),
+    ({ game }) => !knownGames.get(game.id)?.some((known) => isSameGameContent(known, game)),
   );
 
   // When the backup predates a replacement of the players, its tombstones would empty the group.

@@ -31,10 +31,10 @@ export function createSessionStore(storage: KeyValueStorage, tokenStore: TokenSt
       if (!storedToken) return null;
       const userText = await storage.getItem(getStorageKeys(storedToken.userId).accountKey);
       const user = storedUserSchema.safeParse(parseJson(userText)).data;
-      if (user) return { token: storedToken.token, user };
-      // The iOS keychain survives a reinstall, which must not restore the previous session.
-      await tokenStore.clearToken();
-      return null;
+      return {
+        token: storedToken.token,
+        user: user ?? { id: storedToken.userId, displayName: "" },
+      };
     },
     writeSession: async ({ token, user }: Session) => {
       await writeUser(user);

@@ -47,6 +47,12 @@ function compareVersions(left: GameVersion, right: GameVersion): number {
   );
 }
 
+export function isSameGameContent(left: Game | Tombstone, right: Game | Tombstone): boolean {
+  if (left.state === "closed" && right.state === "closed") return isSameResult(left, right);
+  if (left.state === "open" && right.state === "open") return left.startedAt === right.startedAt;
+  return left.state === right.state;
+}
+
 /**
  * Applies last-writer-wins to one game. The server calls it to commit a write, and the client to
  * overlay a pending write on confirmed data.
@@ -75,9 +81,12 @@ export function mergeGameWrite(
   const overwritten = current.overwritten.filter(({ writeId }) => writeId !== write.baseWriteId);
   const wasLoserSeen = isIncomingWinner && isBasedOnCurrent;
   if (loser.game.state === "closed" && !wasLoserSeen) {
-    const isDuplicate = winner.game.state === "closed" && isSameResult(winner.game, loser.game);
-    if (!isDuplicate)
+    const isDuplicate = [winner, ...overwritten].some(({ game }) =>
+      isSameGameContent(game, loser.game),
+    );
+    if (!isDuplicate) {
       overwritten.push({ writeId: loser.writeId, updatedAt: loser.updatedAt, game: loser.game });
+    }
   }
   return { writeId: winner.writeId, updatedAt: winner.updatedAt, game: winner.game, overwritten };
 }

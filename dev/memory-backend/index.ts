@@ -1,0 +1,2 @@
+export { createMemoryBackend } from "./memory-backend";
+export { createMemoryServer } from "./memory-server";
