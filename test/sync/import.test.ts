@@ -1,0 +1,91 @@
+import { expect, test } from "vitest";
+
+import { buildImport, buildResult } from "./support/fixtures";
+import { dropReply } from "./support/intercept-requests";
+import {
+  advanceTime,
+  createScenario,
+  createSharedGroup,
+  reconnectPhone,
+  saveResult,
+} from "./support/scenario";
+
+test("a queued game lands after a Replace that keeps the player ids", async () => {
+  const { owner, editor, group } = await createSharedGroup();
+  editor.backend.setOnline(false);
+  const queuedResult = await saveResult(editor);
+
+  await owner.engine.replaceGroup(group.id, { group, games: [buildResult(group)] });
+  await reconnectPhone(editor);
+
+  expect(owner.group.closedGames).toHaveLength(2);
+  expect(owner.group.closedGames).toContainEqual(queuedResult);
+});
+
+test("a queued game goes to Not saved, with its own players, after a Replace that changes the player ids", async () => {
+  const { owner, editor, group } = await createSharedGroup();
+  editor.backend.setOnline(false);
+  const game = await saveResult(editor);
+
+  await owner.engine.replaceGroup(group.id, buildImport(2));
+  await reconnectPhone(editor);
+
+  expect(editor.group.closedGames).toHaveLength(2);
+  expect(editor.snapshot.rejectedGames).toMatchObject([
+    { game, players: group.players, errorCode: "player_set_mismatch" },
+  ]);
+});
+
+test("a phone that was offline during a Replace does not bring the old games back", async () => {
+  const { owner, editor, group } = await createSharedGroup();
+  await saveResult(editor);
+  await advanceTime();
+  editor.backend.setOnline(false);
+
+  await owner.engine.replaceGroup(group.id, { group, games: [] });
+  await reconnectPhone(editor);
+
+  expect(editor.group).toMatchObject({ closedGames: [], overwrittenResults: [] });
+});
+
+test("a Replace with a file that holds the phone's own unsent game does not duplicate it", async () => {
+  const { owner, group } = await createSharedGroup();
+  owner.backend.setOnline(false);
+  const unsentResult = await saveResult(owner);
+  await advanceTime();
+  const exportedGames = [...owner.group.closedGames];
+  expect(exportedGames).toEqual([unsentResult]);
+
+  owner.backend.setOnline(true);
+  await owner.engine.replaceGroup(group.id, { group, games: exportedGames });
+  await advanceTime();
+
+  expect(owner.group.closedGames).toEqual([unsentResult]);
+});
+
+test("an import that is repeated after a lost reply creates one group", async () => {
+  const phone = await createScenario().signInPhone("owner");
+  const content = buildImport(2);
+  phone.backend.interceptOnce("importAsNewGroup", dropReply);
+  await expect(phone.engine.importAsNewGroup(content)).rejects.toMatchObject({ code: "offline" });
+
+  const id = await phone.engine.importAsNewGroup(content);
+  await advanceTime();
+
+  expect(phone.snapshot.groups).toMatchObject([{ id }]);
+});
+
+test("a Replace that is repeated after a lost reply keeps the games saved in between", async () => {
+  const { owner, editor, group } = await createSharedGroup();
+  const content = { group, games: [] };
+  owner.backend.interceptOnce("replaceGroup", dropReply);
+  await expect(owner.engine.replaceGroup(group.id, content)).rejects.toMatchObject({
+    code: "offline",
+  });
+  const result = await saveResult(editor);
+  await advanceTime();
+
+  await owner.engine.replaceGroup(group.id, content);
+
+  expect(owner.group.closedGames).toEqual([result]);
+});
