@@ -100,7 +100,12 @@ export function createHttpBackend(settings: { baseUrl: string }): Backend {
   const baseUrl = settings.baseUrl.replace(/\/$/, "");
   const { auth } = hc<ApiRoutes>(baseUrl);
   return {
-    createNonce: async () => (await requestData((options) => auth.nonce.$post({}, options))).nonce,
+    createNonce: async () => {
+      const { nonce } = await requestData<{ nonce: string }>((options) =>
+        auth.nonce.$post({}, options),
+      );
+      return nonce;
+    },
     createSession: (json) => requestData((options) => auth.session.$post({ json }, options)),
     bindToken: (token) => createAuthenticatedBackend(baseUrl, token),
   };
