@@ -1,7 +1,14 @@
 import { randomUUID } from "node:crypto";
 
-import { canManageGroup, type GroupImport, planImportAsNew } from "@potright/domain";
+import {
+  canManageGroup,
+  createImportedRecord,
+  type GroupImport,
+  planImportAsNew,
+  planReplacementRecords,
+} from "@potright/domain";
 
+import { unwrapOutcome } from "../refusal-error";
 import { listGameRecords } from "../repositories/game-reads";
 import type { WriteKey } from "../repositories/group-changes";
 import { updateGroup } from "../repositories/groups";
@@ -10,7 +17,6 @@ import { requireRight } from "./access";
 import type { StorageContext } from "./context";
 import { runGroupWrite, saveGameRecords, savePlayers } from "./group-write";
 import { createGroup } from "./groups";
-import { createImportedRecord, planReplacementRecords } from "./replacement-records";
 
 export function importAsNewGroup(
   context: StorageContext,
@@ -19,7 +25,7 @@ export function importAsNewGroup(
 ): Promise<void> {
   const { group, games } = planImportAsNew(source, write.groupId, randomUUID);
   const nowMs = context.clock.now();
-  const records = games.map((game) => createImportedRecord(game, nowMs));
+  const records = games.map((game) => createImportedRecord(game, nowMs, randomUUID));
   return createGroup(context, write, group, records);
 }
 
@@ -35,7 +41,9 @@ export function replaceGroup(
       group: { ...group, players: await listPlayers(transaction, group.id) },
       records: await listGameRecords(transaction, group.id, 0),
     };
-    const replacement = planReplacementRecords(source, stored, context.clock.now());
+    const replacement = unwrapOutcome(
+      planReplacementRecords(source, stored, context.clock.now(), randomUUID),
+    );
 
     await updateGroup(transaction, group.id, { name: replacement.group.name });
     await savePlayers(transaction, replacement.group);

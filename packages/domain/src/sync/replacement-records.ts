@@ -12,6 +12,7 @@ const TOMBSTONE_STATE = {
   deleted: "deleted",
 } as const;
 
+/** Each record has its own `writeId`, which becomes the game id if it is kept as a separate game. */
 export function createImportedRecord(
   game: GameRecord["game"],
   nowMs: number,
