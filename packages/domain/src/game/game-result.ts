@@ -74,9 +74,11 @@ export function computeGameResult(game: GameAmounts): GameResult {
 }
 
 /** The players at rank 1, or GUESTS_ID when only the guests have a positive balance. */
-export function getWinnerIds(result: GameResult): string[] {
+export function getWinners(result: GameResult): { partyIds: string[]; balance: Cents } {
   const leaders = result.entries.filter((entry) => entry.rank === 1);
-  const areGuestsAhead = result.guestBalance !== null && result.guestBalance > 0;
-  if (areGuestsAhead && leaders.every((entry) => entry.balance <= 0)) return [GUESTS_ID];
-  return leaders.map((entry) => entry.playerId);
+  const balance = leaders[0]?.balance ?? ZERO_CENTS;
+  if (balance <= 0 && result.guestBalance !== null && result.guestBalance > 0) {
+    return { partyIds: [GUESTS_ID], balance: result.guestBalance };
+  }
+  return { partyIds: leaders.map((entry) => entry.playerId), balance };
 }

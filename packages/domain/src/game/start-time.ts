@@ -4,7 +4,7 @@ import { LIMITS } from "../limits";
 
 const MS_PER_MINUTE = 60_000;
 const WALL_CLOCK_LENGTH = "2027-12-31T21:00".length;
-const UTC_OFFSET_SUFFIX = /(?:Z|[+-]\d\d:\d\d)$/;
+const UTC_OFFSET_SUFFIX = /[+-]\d\d:\d\d$/;
 
 /** An ISO 8601 time that keeps the UTC offset of the location where the game started. */
 export const startTimeSchema = z.iso
@@ -32,9 +32,21 @@ export function getWallClock(startedAt: string): string {
   return startedAt.slice(0, WALL_CLOCK_LENGTH);
 }
 
-/** Replaces the date and time with `wallClock` ("YYYY-MM-DDTHH:mm") and keeps the UTC offset. */
+function getUtcOffset(startedAt: string): string {
+  return UTC_OFFSET_SUFFIX.exec(startedAt)?.[0] ?? "+00:00";
+}
+
+/**
+ * Replaces the date and time with `wallClock` ("YYYY-MM-DDTHH:mm"). A game from another time zone
+ * keeps its UTC offset. One from the device's zone gets that zone's offset on the new date.
+ */
 export function setWallClock(startedAt: string, wallClock: string): string {
-  return `${wallClock}:00${UTC_OFFSET_SUFFIX.exec(startedAt)?.[0] ?? "Z"}`;
+  if (wallClock === getWallClock(startedAt)) return startedAt;
+  const offset = getUtcOffset(startedAt);
+  const isInDeviceZone = offset === getUtcOffset(createStartTime(Date.parse(startedAt)));
+  const deviceEpochMs = Date.parse(wallClock);
+  const usesDeviceOffset = isInDeviceZone && !Number.isNaN(deviceEpochMs);
+  return `${wallClock}:00${usesDeviceOffset ? getUtcOffset(createStartTime(deviceEpochMs)) : offset}`;
 }
 
 /** Whole minutes from `startedAt` to `nowMs`, clamped to the range of a game's duration. */
