@@ -1,0 +1,63 @@
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+
+import { IconButton } from "./icon-button";
+import { Input, type InputProps } from "./input";
+
+const FULL_SIZE_MAX_LENGTH = 7;
+
+/** Opens the decimal pad, selects its content on focus, and shrinks a long number to fit. */
+export function NumberInput({ leading, ...props }: InputProps) {
+  const isLong = props.value.length > FULL_SIZE_MAX_LENGTH;
+  return (
+    <Input
+      inputMode="decimal"
+      leading={leading}
+      selectTextOnFocus
+      style={[
+        { fontSize: 17, fontVariant: ["tabular-nums"], textAlign: leading ? "center" : "right" },
+        isLong && { fontSize: 13, paddingLeft: 0 },
+      ]}
+      {...props}
+    />
+  );
+}
+
+interface StepperProps extends InputProps {
+  decreaseLabel: string;
+  increaseLabel: string;
+  canDecrease: boolean;
+  canIncrease: boolean;
+  onStep: (direction: -1 | 1) => void;
+}
+
+export function Stepper({
+  decreaseLabel,
+  increaseLabel,
+  canDecrease,
+  canIncrease,
+  onStep,
+  ...props
+}: StepperProps) {
+  return (
+    <NumberInput
+      leading={
+        <IconButton
+          icon={Minus}
+          isDisabled={props.isDisabled || !canDecrease}
+          label={decreaseLabel}
+          onPress={() => onStep(-1)}
+        />
+      }
+      trailing={
+        <IconButton
+          icon={Plus}
+          isDisabled={props.isDisabled || !canIncrease}
+          label={increaseLabel}
+          onPress={() => onStep(1)}
+        />
+      }
+      {...props}
+    />
+  );
+}

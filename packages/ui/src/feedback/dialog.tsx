@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+import { Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Text } from "../display/text";
+import { KeyboardAvoidingView } from "../layout/keyboard";
+import { Card, Column } from "../layout/stacks";
+import { useColors } from "../theme/ui-provider";
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Open for as long as it is mounted. iOS cannot present a modal while another is being dismissed,
+ * so a flow of several steps must keep one Dialog mounted and change its content.
+ */
+export function Dialog({ title, onClose, children }: DialogProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      statusBarTranslucent
+      transparent
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{ backgroundColor: useColors().scrim, flex: 1 }}
+      >
+        <Column
+          alignItems="center"
+          flex={1}
+          justifyContent="center"
+          paddingBottom={insets.bottom + 16}
+          paddingHorizontal={16}
+          paddingTop={insets.top + 16}
+        >
+          <Card
+            borderRadius={20}
+            maxHeight="100%"
+            maxWidth={380}
+            padding={0}
+            position="relative"
+            width="100%"
+            zIndex={1}
+          >
+            <ScrollView
+              alwaysBounceVertical={false}
+              contentContainerStyle={{ gap: 14, padding: 20 }}
+              keyboardShouldPersistTaps="handled"
+            >
+              <Text aria-level={2} role="heading" variant="heading">
+                {title}
+              </Text>
+              {children}
+            </ScrollView>
+          </Card>
+          <Pressable
+            accessible={false}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+            tabIndex={-1}
+          />
+        </Column>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
