@@ -63,7 +63,7 @@ export function createAppConfig(appDirectory: string): ExpoConfig {
     },
     web: { output: "single", favicon: `${assetsDirectory}/logo.png` },
     plugins: [
-      "expo-router",
+      ["expo-router", { sitemap: false }],
       "expo-apple-authentication",
       ["expo-secure-store", { faceIDPermission: false }],
       // An app built with Xcode 27 stops at launch without the scene life cycle.

@@ -1,0 +1,1 @@
+export { GroupTabsLayout as default } from "../../../../../features/groups/group-tabs-layout";

@@ -1,0 +1,1 @@
+export { GameEntryScreen as default } from "../../../../../../features/game-entry/game-entry-screen";

@@ -1,0 +1,1 @@
+export { GameResultScreen as default } from "../../../../../../features/game-result/game-result-screen";

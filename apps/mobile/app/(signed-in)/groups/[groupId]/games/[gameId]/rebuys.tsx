@@ -1,0 +1,1 @@
+export { RebuyScreen as default } from "../../../../../../features/game-entry/rebuy-screen";

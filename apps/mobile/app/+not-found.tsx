@@ -1,0 +1,1 @@
+export { PageNotFoundScreen as default } from "../features/shell/page-not-found-screen";

@@ -1,0 +1,1 @@
+export { StartLinkRedirect as default } from "../features/voice/start-link-redirect";

@@ -1,0 +1,72 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ClosedGame, Player } from "@potright/domain";
+import { useToast } from "@potright/ui";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { useFormats } from "../../lib/formats";
+import { createRequiredContext } from "../../lib/required-context";
+import { createStore, type Store, useStore } from "../../lib/store";
+import type { EntryDraft } from "./entry-draft";
+import type { LoadedEntry } from "./entry-loader";
+import { createEntrySchema } from "./entry-schema";
+import type { EntryValues } from "./entry-values";
+import { computeLiveResult, type LiveResult } from "./live-result";
+
+interface EntryForm {
+  form: UseFormReturn<EntryValues, unknown, ClosedGame>;
+  players: readonly Player[];
+  liveResultStore: Store<LiveResult>;
+  /** The player whose gain field had the focus last. */
+  focusedPlayerStore: Store<Player | null>;
+}
+
+const [EntryFormContext, useEntryForm] = createRequiredContext<EntryForm>("EntryFormContext");
+
+export { useEntryForm };
+
+export function useLiveResult<Slice>(selector: (liveResult: LiveResult) => Slice): Slice {
+  return useStore(useEntryForm().liveResultStore, selector);
+}
+
+interface EntryFormProviderProps {
+  entry: LoadedEntry;
+  draft: EntryDraft;
+  children: ReactNode;
+}
+
+/** Owns the form. On every change it recomputes the result once and writes the draft to disk. */
+export function EntryFormProvider({ entry, draft, children }: EntryFormProviderProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const formats = useFormats();
+  const { draftStore, group } = entry;
+  const resolver = useMemo(
+    () => zodResolver(createEntrySchema(draft.gameId, formats)),
+    [draft.gameId, formats],
+  );
+  const form = useForm({ defaultValues: draft.values, mode: "onChange", resolver });
+  const [entryForm] = useState<EntryForm>(() => ({
+    form,
+    players: group.players,
+    liveResultStore: createStore(computeLiveResult(draft.values, formats)),
+    focusedPlayerStore: createStore<Player | null>(null),
+  }));
+
+  useEffect(() => {
+    // A restored draft can hold invalid text, which needs its message before any keystroke.
+    if (entryForm.liveResultStore.getState().hasInvalidField) void entryForm.form.trigger();
+    return entryForm.form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) => {
+        entryForm.liveResultStore.setState(computeLiveResult(values, formats));
+        draftStore
+          .writeDraft({ ...draft, values })
+          .catch(() => showToast("error", t("errors.storage")));
+      },
+    });
+  }, [entryForm, draft, draftStore, formats, showToast, t]);
+
+  return <EntryFormContext value={entryForm}>{children}</EntryFormContext>;
+}

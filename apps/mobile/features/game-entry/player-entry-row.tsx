@@ -1,0 +1,84 @@
+import type { Player } from "@potright/domain";
+import { Column, FieldError, NumberInput, Row, Text, Toggle } from "@potright/ui";
+import { memo } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { BalanceText } from "../../components/balance-text";
+import { translateFieldError } from "../../lib/error-messages";
+import { getInputProps } from "../../lib/input-props";
+import { useEntryForm, useLiveResult } from "./entry-form-provider";
+import { RankedChip } from "./ranked-chip";
+import { RebuyRow } from "./rebuy-row";
+import { useGainFocus } from "./use-gain-focus";
+
+export const GAIN_FIELD_WIDTH = 96;
+
+interface PlayerEntryRowProps {
+  player: Player;
+  index: number;
+  hasRebuys: boolean;
+  autoFocus: boolean;
+}
+
+export const PlayerEntryRow = memo(function PlayerEntryRow({
+  player,
+  index,
+  hasRebuys,
+  autoFocus,
+}: PlayerEntryRowProps) {
+  const { t } = useTranslation();
+  const { form, focusedPlayerStore } = useEntryForm();
+  const focusGain = useGainFocus();
+  const gain = useController({ control: form.control, name: `entries.${player.id}.gain` });
+  const { field: absent } = useController({
+    control: form.control,
+    name: `entries.${player.id}.absent`,
+  });
+  const isPresent = !absent.value;
+  const error = isPresent ? gain.fieldState.error : undefined;
+  const hasGain = isPresent && gain.field.value !== "" && !error;
+  const balance = useLiveResult(({ result }) =>
+    hasGain ? result.entries.find(({ playerId }) => playerId === player.id)?.balance : undefined,
+  );
+
+  return (
+    <Column borderTopColor="border" borderTopWidth={1} gap={4} paddingVertical={6}>
+      <Row gap={8}>
+        <RankedChip hasGain={hasGain} player={player} />
+        <Column flex={1}>
+          <Text color={isPresent ? "text" : "textMuted"} variant="strong">
+            {player.name}
+          </Text>
+          {balance !== undefined && <BalanceText balance={balance} variant="label" />}
+        </Column>
+        <Toggle
+          label={t("entry.playerAbsent", { name: player.name })}
+          onChange={absent.onChange}
+          value={absent.value}
+        />
+        <Column width={GAIN_FIELD_WIDTH}>
+          <NumberInput
+            {...getInputProps(gain)}
+            autoFocus={autoFocus}
+            isDisabled={!isPresent}
+            isInvalid={error !== undefined}
+            label={t("entry.gainFor", { name: player.name })}
+            onFocus={() => focusedPlayerStore.setState(player)}
+            onNext={() => focusGain(index + 1)}
+            placeholder={isPresent ? "0" : "–"}
+            value={isPresent ? gain.field.value : ""}
+          />
+        </Column>
+      </Row>
+      <FieldError message={translateFieldError(t, error)} textAlign="right" />
+      {hasRebuys && isPresent && (
+        <RebuyRow party={player}>
+          <Text aria-hidden color="textMuted" flex={1} textAlign="right" variant="label">
+            {t("entry.rebuy")}
+          </Text>
+        </RebuyRow>
+      )}
+    </Column>
+  );
+});

@@ -1,0 +1,45 @@
+import { Column, Field, NumberInput } from "@potright/ui";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { CountStepper } from "../../components/count-stepper";
+import { translateFieldError } from "../../lib/error-messages";
+import { getInputProps } from "../../lib/input-props";
+import { useEntryForm } from "./entry-form-provider";
+import { GAMES_PLAYED_RANGE, GUEST_COUNT_RANGE } from "./entry-schema";
+
+const COUNT_FIELDS = {
+  guestCount: { labelKey: "common.guests", range: GUEST_COUNT_RANGE },
+  gamesPlayed: { labelKey: "entry.gamesPlayed", range: GAMES_PLAYED_RANGE },
+} as const;
+
+export function CountField({ name }: { name: keyof typeof COUNT_FIELDS }) {
+  const { t } = useTranslation();
+  const controller = useController({ control: useEntryForm().form.control, name });
+  const { labelKey, range } = COUNT_FIELDS[name];
+  return (
+    <Column flexBasis={114} flexGrow={1}>
+      <Field error={translateFieldError(t, controller.fieldState.error)} label={t(labelKey)}>
+        <CountStepper {...getInputProps(controller)} label={t(labelKey)} range={range} />
+      </Field>
+    </Column>
+  );
+}
+
+export function BetField({ autoFocus, onNext }: { autoFocus?: boolean; onNext?: () => void }) {
+  const { t } = useTranslation();
+  const controller = useController({ control: useEntryForm().form.control, name: "betPerPlayer" });
+  return (
+    <Column flexBasis={100} flexGrow={1}>
+      <Field error={translateFieldError(t, controller.fieldState.error)} label={t("entry.bet")}>
+        <NumberInput
+          {...getInputProps(controller)}
+          autoFocus={autoFocus}
+          label={t("entry.bet")}
+          onNext={onNext}
+          placeholder="0"
+        />
+      </Field>
+    </Column>
+  );
+}

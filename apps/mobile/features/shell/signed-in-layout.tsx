@@ -1,0 +1,18 @@
+import { useSessionState } from "@potright/client";
+import { Stack } from "expo-router";
+
+import { CurrentUserContext } from "../account/current-user";
+import { SyncListeners } from "../sync/sync-listeners";
+import { StartLinkHandler } from "../voice/start-link-handler";
+
+export function SignedInLayout() {
+  const session = useSessionState();
+  if (session.status !== "signedIn") return null;
+  return (
+    <CurrentUserContext value={session.user}>
+      <Stack screenOptions={{ headerShown: false }} />
+      <SyncListeners />
+      <StartLinkHandler />
+    </CurrentUserContext>
+  );
+}

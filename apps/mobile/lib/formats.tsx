@@ -1,0 +1,50 @@
+import { type AmountFormat, createAmountFormat, getWallClock } from "@potright/domain";
+import { minutesInHour } from "date-fns/constants";
+import { format } from "date-fns/format";
+import { useCalendars, useLocales } from "expo-localization";
+import type { TFunction } from "i18next";
+import { type ReactNode, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { createRequiredContext } from "./required-context";
+
+export interface Formats extends AmountFormat {
+  /** The day at the game's location. `pattern` is a date-fns pattern. */
+  formatDate: (startedAt: string, pattern?: string) => string;
+  /** The time at the game's location. */
+  formatTime: (startedAt: string) => string;
+  formatDuration: (durationMin: number) => string;
+}
+
+const [FormatsContext, useFormats] = createRequiredContext<Formats>("FormatsContext");
+
+export { useFormats };
+
+function formatDuration(t: TFunction, durationMin: number): string {
+  const hours = `${Math.floor(durationMin / minutesInHour)} ${t("common.hourSymbol")}`;
+  const minutes = `${durationMin % minutesInHour} ${t("common.minuteSymbol")}`;
+  if (durationMin < minutesInHour) return minutes;
+  return durationMin % minutesInHour === 0 ? hours : `${hours} ${minutes}`;
+}
+
+/** Provides formatters that follow the device's number format and clock setting. */
+export function FormatsProvider({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const [{ languageTag, digitGroupingSeparator }] = useLocales();
+  const [{ uses24hourClock }] = useCalendars();
+
+  const formats = useMemo<Formats>(() => {
+    const datePattern = t("common.datePattern");
+    const formatDate = (startedAt: string, pattern: string = datePattern) =>
+      format(new Date(getWallClock(startedAt)), pattern);
+    return {
+      ...createAmountFormat(languageTag, digitGroupingSeparator ?? ""),
+      formatDate,
+      formatTime: (startedAt) =>
+        formatDate(startedAt, uses24hourClock === false ? "h:mm a" : "HH:mm"),
+      formatDuration: (durationMin) => formatDuration(t, durationMin),
+    };
+  }, [t, languageTag, digitGroupingSeparator, uses24hourClock]);
+
+  return <FormatsContext value={formats}>{children}</FormatsContext>;
+}
