@@ -1,0 +1,1 @@
+export { buildDevWebApp as default } from "@potright/dev/scripts/expo-cli";
