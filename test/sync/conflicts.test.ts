@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { expect, test } from "vitest";
 
-import { buildResult, YEAR_MS } from "./support/fixtures";
+import { buildClosedGame } from "../api/helpers/builders";
 import {
   advanceTime,
   createSharedGroup,
@@ -12,6 +12,8 @@ import {
   saveResult,
   startGame,
 } from "./support/scenario";
+
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 /** The editor closes a game offline, and the owner closes it later without seeing that result. */
 async function closeOneGameTwice() {
@@ -115,7 +117,7 @@ test("a clock that is a year fast does not win against later edits", async () =>
   const { id } = await saveResult(editor, { durationMin: 1 });
   await advanceTime();
 
-  const laterResult = buildResult(group, { id, durationMin: 2 });
+  const laterResult = buildClosedGame(group, { id, durationMin: 2 });
   await owner.engine.saveGame(group.id, laterResult, null);
   await advanceTime();
 
@@ -171,7 +173,7 @@ test("a change that arrives while the form is open is kept when the form is save
   const unseenResult = await saveResult(owner, { id, durationMin: 1 });
   await advanceTime();
 
-  const typedResult = buildResult(group, { id, durationMin: 2 });
+  const typedResult = buildClosedGame(group, { id, durationMin: 2 });
   await editor.engine.saveGame(group.id, typedResult, baseWriteId);
   await advanceTime();
 

@@ -1,6 +1,6 @@
 import { expect, test, vi } from "vitest";
 
-import { buildResult, DAY_MS } from "./support/fixtures";
+import { buildClosedGame } from "../api/helpers/builders";
 import { dropReply, failWithCode } from "./support/intercept-requests";
 import {
   advanceTime,
@@ -9,6 +9,8 @@ import {
   saveResult,
   startGame,
 } from "./support/scenario";
+
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** The editor queues a start and two results offline, and is demoted before they are sent. */
 async function demoteWithQueuedWrites() {
@@ -47,7 +49,7 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8, 9])(
     const { id } = await saveResult(editor, { durationMin: 1 });
     await advanceTime();
     const { version } = owner.group;
-    const result = buildResult(group, { id, durationMin: 2 });
+    const result = buildClosedGame(group, { id, durationMin: 2 });
 
     editor.scheduleKill(killPointIndex);
     void editor.engine.saveGame(group.id, result, editor.group.getWriteId(id));
@@ -71,7 +73,7 @@ test("writes arrive in order after weeks offline", async () => {
   const correction = await saveResult(editor, { id, durationMin: 2 });
 
   editor.killApp();
-  vi.setSystemTime(Date.now() + 60 * DAY_MS);
+  vi.setSystemTime(Date.now() + 8 * WEEK_MS);
   await editor.launchApp();
   await reconnectPhone(editor);
 

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { buildGroup, buildResult } from "./support/fixtures";
+import { buildGroup, buildClosedGame } from "../api/helpers/builders";
 import { failWithCode } from "./support/intercept-requests";
 import {
   advanceTime,
@@ -136,7 +136,7 @@ test("a result saved just after its group vanished goes to Not saved", async () 
   await owner.engine.deleteGroup(group.id);
   await advanceTime();
 
-  const game = buildResult(group);
+  const game = buildClosedGame(group);
   await editor.engine.saveGame(group.id, game, null);
   await advanceTime();
 

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { buildImport, buildResult } from "./support/fixtures";
+import { buildGroupImport, buildClosedGame } from "../api/helpers/builders";
 import { dropReply } from "./support/intercept-requests";
 import {
   advanceTime,
@@ -15,7 +15,7 @@ test("a queued game lands after a Replace that keeps the player ids", async () =
   editor.backend.setOnline(false);
   const queuedResult = await saveResult(editor);
 
-  await owner.engine.replaceGroup(group.id, { group, games: [buildResult(group)] });
+  await owner.engine.replaceGroup(group.id, { group, games: [buildClosedGame(group)] });
   await reconnectPhone(editor);
 
   expect(owner.group.closedGames).toHaveLength(2);
@@ -27,7 +27,7 @@ test("a queued game goes to Not saved, with its own players, after a Replace tha
   editor.backend.setOnline(false);
   const game = await saveResult(editor);
 
-  await owner.engine.replaceGroup(group.id, buildImport(2));
+  await owner.engine.replaceGroup(group.id, buildGroupImport(2, group.players.length));
   await reconnectPhone(editor);
 
   expect(editor.group.closedGames).toHaveLength(2);
@@ -65,7 +65,7 @@ test("a Replace with a file that holds the phone's own unsent game does not dupl
 
 test("an import that is repeated after a lost reply creates one group", async () => {
   const phone = await createScenario().signInPhone("owner");
-  const content = buildImport(2);
+  const content = buildGroupImport(2);
   phone.backend.interceptOnce("importAsNewGroup", dropReply);
   await expect(phone.engine.importAsNewGroup(content)).rejects.toMatchObject({ code: "offline" });
 

@@ -1,8 +1,8 @@
 import { SOCKET_HEARTBEAT_INTERVAL_MS } from "@potright/domain";
 import { expect, test } from "vitest";
 
-import { buildImport } from "./support/fixtures";
-import { delayReply, failWithCode } from "./support/intercept-requests";
+import { buildGroupImport } from "../api/helpers/builders";
+import { delayReply, dropReply, failWithCode } from "./support/intercept-requests";
 import {
   advanceTime,
   createScenario,
@@ -79,7 +79,7 @@ test("events during a pull cause exactly one more pull", async () => {
 
 test("screens share one socket, which closes with the last of them", async () => {
   const { server, signInPhone } = createScenario();
-  const groupId = server.seedGroup("owner", buildImport(0));
+  const groupId = server.seedGroup("owner", buildGroupImport(0));
   const { engine } = await signInPhone("owner");
   const releaseFirst = engine.watchGroup(groupId);
   const releaseSecond = engine.watchGroup(groupId);
@@ -97,6 +97,19 @@ test("isOffline stays false during a slow online save", async () => {
   const { owner } = await createSharedGroup();
   const statuses = recordStatuses(owner);
   owner.backend.interceptOnce("writeGame", delayReply(4000));
+
+  await saveResult(owner);
+  await advanceTime();
+
+  expect(statuses.map(({ isOffline }) => isOffline)).toEqual([false, false]);
+});
+
+test("isOffline stays false when a write times out after a pull has confirmed it", async () => {
+  const { owner } = await createSharedGroup();
+  const statuses = recordStatuses(owner);
+  owner.backend.interceptOnce("writeGame", (sendRequest) =>
+    delayReply(5000)(() => dropReply(sendRequest)),
+  );
 
   await saveResult(owner);
   await advanceTime();

@@ -1,7 +1,7 @@
 import { SOCKET_HEARTBEAT_INTERVAL_MS } from "@potright/domain";
 import { expect, test } from "vitest";
 
-import { buildImport } from "./support/fixtures";
+import { buildGroupImport } from "../api/helpers/builders";
 import {
   advanceTime,
   createBackup,
@@ -19,7 +19,7 @@ async function createMissingGroup() {
   const { server, signInPhone } = createScenario();
   const phone = await signInPhone("owner");
   const restoreOlderBackup = createBackup(server);
-  await phone.engine.importAsNewGroup(buildImport(2));
+  await phone.engine.importAsNewGroup(buildGroupImport(2));
   const restoreNewerBackup = createBackup(server);
   const { closedGames } = phone.group;
   restoreOlderBackup();

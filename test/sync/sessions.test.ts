@@ -1,14 +1,21 @@
 import { expect, test, vi } from "vitest";
 
+import { buildGroupImport } from "../api/helpers/builders";
 import { delayReply } from "./support/intercept-requests";
-import { advanceTime, createSharedGroup, reconnectPhone, saveResult } from "./support/scenario";
+import {
+  advanceTime,
+  createScenario,
+  createSharedGroup,
+  reconnectPhone,
+  saveResult,
+} from "./support/scenario";
 
 async function expireSessionWithQueuedWrite() {
   const scenario = await createSharedGroup();
   const { server, editor } = scenario;
   editor.backend.setOnline(false);
   const result = await saveResult(editor);
-  server.state.userIdsByToken.delete(JSON.parse(editor.keychain.values.get("token")).token);
+  server.state.userIdsByToken.delete(editor.sessionToken);
   await reconnectPhone(editor);
   return { ...scenario, result };
 }
@@ -131,4 +138,19 @@ test("deleting the account erases the device's data and tells the subscribers", 
   expect(states).toEqual([{ status: "signedOut", isExpired: false }]);
   expect([...owner.storage.values, ...owner.keychain.values]).toEqual([]);
   expect(editor.noticeTypes).toEqual(["groupDeleted"]);
+});
+
+test("a reload onto a new memory server asks for sign-in, then shows only that server's groups", async () => {
+  const { owner } = await createSharedGroup();
+  owner.killApp();
+  const { server, launchPhone } = createScenario();
+  const id = server.seedGroup("owner", buildGroupImport(2));
+
+  const page = await launchPhone({ storage: owner.storage, keychain: owner.keychain });
+  await advanceTime(0);
+  expect(page.sessionManager.getState().status).toBe("signedOut");
+
+  await page.sessionManager.signIn({ identityToken: "owner" });
+  await advanceTime(0);
+  expect(page.snapshot.groups).toMatchObject([{ id }]);
 });

@@ -1,6 +1,6 @@
 import { expect, test, vi } from "vitest";
 
-import { buildImport } from "./support/fixtures";
+import { buildGroupImport } from "../api/helpers/builders";
 import {
   advanceTime,
   createScenario,
@@ -12,7 +12,7 @@ import {
 /** The owner's phone with 450 cached games, which fill three chunks. */
 async function createLongHistory() {
   const scenario = createScenario();
-  scenario.server.seedGroup("owner", buildImport(450));
+  scenario.server.seedGroup("owner", buildGroupImport(450));
   const phone = await scenario.signInPhone("owner");
   const openSecondTab = () =>
     scenario.launchPhone({ storage: phone.storage, keychain: phone.keychain });

@@ -110,6 +110,9 @@ export function createPhone<PhoneBackend extends Backend>(
     get sessionManager() {
       return sessionManager;
     },
+    get sessionToken(): string {
+      return JSON.parse(keychain.values.get("token")).token;
+    },
     get user() {
       return getSignedInState().user;
     },

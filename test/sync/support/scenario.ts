@@ -5,7 +5,7 @@ import { createMemoryBackend, createMemoryServer } from "@potright/dev/memory-ba
 import type { ClosedGame } from "@potright/domain";
 import { onTestFinished, vi } from "vitest";
 
-import { buildGroup, buildResult } from "./fixtures";
+import { buildGroup, buildClosedGame } from "../../api/helpers/builders";
 import { interceptRequests, type RequestInterceptor } from "./intercept-requests";
 import { createPhone, type Phone } from "./phone";
 
@@ -79,7 +79,7 @@ export async function createSharedGroup() {
 /** Saves as the form does. With `fields.id`, it edits the version that the phone shows. */
 export async function saveResult(phone: Phone, fields: Partial<ClosedGame> = {}) {
   const { group } = phone;
-  const game = buildResult(group, fields);
+  const game = buildClosedGame(group, fields);
   await phone.engine.saveGame(group.id, game, group.getWriteId(game.id));
   return game;
 }

@@ -47,7 +47,8 @@ export function createOutboxSender(context: EngineContext, puller: GroupPuller) 
 
   async function runMutation(entry: OutboxEntry): Promise<void> {
     const ownerSet = activeEntries.add(entry);
-    const isCancelled = () => ownerSet !== activeEntries || connection.isClosed();
+    const isObsolete = () =>
+      ownerSet !== activeEntries || connection.isClosed() || !outbox.needsSending(entry);
     const mutation = mutationCache.build(queryClient, {
       scope: { id: entry.groupId },
       networkMode: "always",
@@ -55,9 +56,9 @@ export function createOutboxSender(context: EngineContext, puller: GroupPuller) 
       retryDelay: getRetryDelayMs,
       mutationFn: async () => {
         try {
-          if (!isCancelled()) await sendEntry(entry);
+          if (!isObsolete()) await sendEntry(entry);
         } catch (error) {
-          if (isCancelled()) return;
+          if (isObsolete()) return;
           // Also after a 429 or a 500, the user must see that the write has not arrived.
           connection.markUnreachable();
           throw error;
