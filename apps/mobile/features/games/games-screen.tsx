@@ -1,11 +1,11 @@
 import { canEditGames, type ClosedGame } from "@potright/domain";
-import { Button, Column, COLUMN_STYLE, EmptyState, Notice, ScrollColumn } from "@potright/ui";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { router } from "expo-router";
+import { Button, Column, COLUMN_STYLE, EmptyState, Notice } from "@potright/ui";
+import { router, useScrollToTop } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Spade from "lucide-react-native/icons/spade";
 import { useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { FlatList } from "react-native";
 
 import { getGroupPath } from "../../lib/navigation";
 import { useCurrentGroup } from "../groups/current-group";
@@ -19,7 +19,7 @@ function GamesHeader() {
   const { t } = useTranslation();
   const group = useCurrentGroup();
   return (
-    <>
+    <Column gap={8} paddingBottom={8} paddingTop={2}>
       {group.openGame && <OpenGameCard game={group.openGame} key={group.openGame.id} />}
       {group.isMissingOnServer && (
         <Notice
@@ -34,7 +34,7 @@ function GamesHeader() {
         <OverwrittenNotice key={result.writeId} result={result} />
       ))}
       {group.openGame && <ShortcutSuggestion />}
-    </>
+    </Column>
   );
 }
 
@@ -65,48 +65,32 @@ function NoGames() {
   );
 }
 
-const LIST_HEADER = (
-  <Column {...COLUMN_STYLE} gap={8} paddingBottom={8}>
-    <GamesHeader />
-  </Column>
-);
+const LIST_CONTENT_STYLE = { ...COLUMN_STYLE, flexGrow: 1, paddingBottom: 8 };
 
 export function GamesScreen() {
   const { id, players, openGame, closedGames } = useCurrentGroup();
-  const listRef = useRef<FlashListRef<ClosedGame>>(null);
+  const listRef = useRef<FlatList<ClosedGame>>(null);
   const openGameId = openGame?.id;
 
+  useScrollToTop(listRef);
   useEffect(() => {
-    if (openGameId) listRef.current?.scrollToTop({ animated: true });
+    if (openGameId) listRef.current?.scrollToOffset({ offset: 0 });
   }, [openGameId]);
 
   const renderGame = useCallback(
-    ({ item }: { item: ClosedGame }) => (
-      <Column {...COLUMN_STYLE}>
-        <GameRow game={item} groupId={id} players={players} />
-      </Column>
-    ),
+    ({ item }: { item: ClosedGame }) => <GameRow game={item} groupId={id} players={players} />,
     [id, players],
   );
 
-  if (closedGames.length === 0 && !openGame) {
-    return (
-      <ScrollColumn>
-        <GamesHeader />
-        <NoGames />
-      </ScrollColumn>
-    );
-  }
   return (
-    <FlashList
-      contentContainerStyle={{ paddingBottom: 8 }}
+    <FlatList
+      contentContainerStyle={LIST_CONTENT_STYLE}
       data={closedGames}
-      keyExtractor={(game) => game.id}
-      ListHeaderComponent={LIST_HEADER}
-      // A new game must push the list down instead of appearing above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
+      ListEmptyComponent={openGame ? null : NoGames}
+      ListHeaderComponent={GamesHeader}
       ref={listRef}
       renderItem={renderGame}
+      windowSize={5}
     />
   );
 }

@@ -47,6 +47,8 @@ export function SortableRow({
 }: SortableRowProps) {
   const colors = useColors();
   const { scrollY, scrollNearEdge } = edgeScroller;
+  /** A browser sends a click to the handle at the end of a drag. */
+  const wasDragged = useSharedValue(false);
   const pointerY = useSharedValue(0);
   /** The row's offset minus the pointer's position in the scrolled content, at touch down. */
   const grabOffset = useSharedValue(0);
@@ -59,6 +61,7 @@ export function SortableRow({
     .onBegin((event) => grabOffset.set(top - event.absoluteY - scrollY.get()))
     .onStart((event) => {
       pointerY.set(event.absoluteY);
+      wasDragged.set(true);
       scheduleOnRN(onDragStart);
     })
     .onUpdate((event) => pointerY.set(event.absoluteY))
@@ -90,8 +93,10 @@ export function SortableRow({
       <View collapsable={false}>
         <Touchable
           aria-label={handleLabel}
-          disabled={isDragged}
-          onPress={onPressHandle}
+          onPress={() => {
+            if (!wasDragged.get()) onPressHandle();
+          }}
+          onPressIn={() => wasDragged.set(false)}
           style={{
             alignItems: "center",
             height: MIN_TOUCH_SIZE,

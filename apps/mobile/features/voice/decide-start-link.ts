@@ -44,13 +44,3 @@ export function decideStartLink(
     ? { action: "start", group, gameId: invocation.nonce }
     : { action: "confirm", group };
 }
-
-/** True for a refusal that an outdated cache could have caused, such as a game closed on another phone. */
-export function isCacheDependentRefusal({ action }: StartDecision): boolean {
-  return [
-    "reportGroupNotFound",
-    "reportNoEditableGroup",
-    "reportViewer",
-    "reportAlreadyOpen",
-  ].includes(action);
-}

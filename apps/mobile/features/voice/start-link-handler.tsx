@@ -7,12 +7,12 @@ import { useTranslation } from "react-i18next";
 
 import { getGroupPath } from "../../lib/navigation";
 import { playHaptic } from "../../platform/haptics";
-import { decideStartLink, isCacheDependentRefusal, type StartDecision } from "./decide-start-link";
+import { decideStartLink, type StartDecision } from "./decide-start-link";
 import type { StartLink } from "./start-link";
 import { StartPromptDialog, type StartPrompt } from "./start-prompt-dialog";
 import { useVoice } from "./voice-provider";
 
-const REFRESH_TIMEOUT_MS = 3000;
+const REFRESH_TIMEOUT_MS = 2000;
 
 const REFUSAL_MESSAGE_KEYS = {
   reportExpired: "voice.expired",
@@ -22,19 +22,17 @@ const REFUSAL_MESSAGE_KEYS = {
   reportAlreadyOpen: "voice.alreadyInProgress",
 } as const;
 
-/** Decides from the cache, and asks the server before refusing. */
+/**
+ * Asks the server briefly first, because the cache can be a week old: its open game may have been
+ * closed, or its group deleted, on another phone.
+ */
 async function resolveStartLink(engine: SyncEngine, link: StartLink): Promise<StartDecision> {
-  const nowMs = Date.now();
-  const { groups, status } = engine.getSnapshot();
-  const decision = decideStartLink(link, groups, nowMs);
-  if (status.hasLoadedGroups && !isCacheDependentRefusal(decision)) return decision;
-
+  const receivedAtMs = Date.now();
   const refresh = engine.refreshGroups();
+  const timeout = new Promise((resolve) => setTimeout(resolve, REFRESH_TIMEOUT_MS));
   // Right after sign-in there is no cache to fall back on, so that refresh has no timeout.
-  await (status.hasLoadedGroups
-    ? Promise.race([refresh, new Promise((resolve) => setTimeout(resolve, REFRESH_TIMEOUT_MS))])
-    : refresh);
-  return decideStartLink(link, engine.getSnapshot().groups, nowMs);
+  await (engine.getSnapshot().status.hasLoadedGroups ? Promise.race([refresh, timeout]) : refresh);
+  return decideStartLink(link, engine.getSnapshot().groups, receivedAtMs);
 }
 
 function openGroup(groupId: string) {

@@ -1,17 +1,17 @@
 /** Each colour has a contrast of at least 3:1 against the light and the dark theme's surfaces. */
 export const PLAYER_COLORS = [
-  { name: "blue", hex: "#1E7FE0" },
-  { name: "red", hex: "#E03E44" },
-  { name: "green", hex: "#2A9D4F" },
-  { name: "orange", hex: "#E56A0F" },
-  { name: "purple", hex: "#A64FE0" },
-  { name: "teal", hex: "#0E9C92" },
-  { name: "pink", hex: "#E0489E" },
-  { name: "gold", hex: "#AE8800" },
-  { name: "indigo", hex: "#625FF0" },
-  { name: "brown", hex: "#9C6644" },
-  { name: "olive", hex: "#647A1E" },
-  { name: "slate", hex: "#76849A" },
+  { name: "blue", hex: "#1675D8" },
+  { name: "red", hex: "#DA3239" },
+  { name: "green", hex: "#1C8741" },
+  { name: "orange", hex: "#EA6A0C" },
+  { name: "purple", hex: "#A043DC" },
+  { name: "teal", hex: "#00828C" },
+  { name: "pink", hex: "#D12E8C" },
+  { name: "gold", hex: "#B08A00" },
+  { name: "indigo", hex: "#5D58EC" },
+  { name: "brown", hex: "#96603E" },
+  { name: "olive", hex: "#7D9A10" },
+  { name: "slate", hex: "#68768C" },
 ] as const;
 
 /** Returns the first palette colour among those that `usedColors` contains least often. */

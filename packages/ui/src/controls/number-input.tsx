@@ -1,19 +1,26 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
+import { Platform } from "react-native";
 
 import { IconButton } from "./icon-button";
 import { Input, type InputProps } from "./input";
 
+const IS_WEB = Platform.OS === "web";
 const FULL_SIZE_MAX_LENGTH = 7;
 
 /** Opens the decimal pad, selects its content on focus, and shrinks a long number to fit. */
-export function NumberInput({ leading, ...props }: InputProps) {
+export function NumberInput({ leading, onFocus, ...props }: InputProps) {
   const isLong = props.value.length > FULL_SIZE_MAX_LENGTH;
   return (
     <Input
       inputMode="decimal"
       leading={leading}
-      selectTextOnFocus
+      onFocus={(event) => {
+        if (IS_WEB && event.target instanceof HTMLInputElement) event.target.select();
+        onFocus?.(event);
+      }}
+      // react-native-web selects after a timeout, by which time a first digit can have been typed.
+      selectTextOnFocus={!IS_WEB}
       style={[
         { fontSize: 17, fontVariant: ["tabular-nums"], textAlign: leading ? "center" : "right" },
         isLong && { fontSize: 13, paddingLeft: 0 },

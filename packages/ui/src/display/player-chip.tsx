@@ -1,9 +1,10 @@
-import { readableColor } from "color2k";
+import { getContrast } from "color2k";
 
 import { Column } from "../layout/stacks";
 import { Text } from "./text";
 
 const MEDAL_COLORS = ["medalGold", "medalSilver", "medalBronze"] as const;
+const MIN_TEXT_CONTRAST = 4.5;
 const RING_INSET = 4;
 
 // A flag, or one character with its marks, skin tone and joined emoji. Hermes has no Intl.Segmenter.
@@ -31,7 +32,7 @@ export function PlayerChip({ name, color, size = 32, rank }: PlayerChipProps) {
       width={size}
     >
       <Text
-        color={readableColor(color)}
+        color={getContrast(color, "white") >= MIN_TEXT_CONTRAST ? "white" : "black"}
         fontFamily="heading"
         fontSize={Math.round(size * 0.45)}
         maxFontSizeMultiplier={1}
