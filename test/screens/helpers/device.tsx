@@ -5,6 +5,7 @@ import { AppRoot } from "@potright/mobile/app-root";
 import { act, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
+import { createMemoryStorage } from "../../sync/support/memory-storage";
 import { createRecordingVoiceShortcuts } from "./recording-voice-shortcuts";
 import { deliverSystemLink, linkingMock } from "./system-links";
 
@@ -25,13 +26,7 @@ export function connectAs(server: ReturnType<typeof createServer>, subject: stri
 
 /** One phone's services. Its storage outlives `launchApp`, and "Sign in" signs in as `subject`. */
 export function createDevice(server = createServer(), subject = OWNER_SUBJECT) {
-  const items = new Map<string, string>();
-  const storage = {
-    getItem: async (key: string) => items.get(key) ?? null,
-    setItem: async (key: string, value: string) => void items.set(key, value),
-    removeItem: async (key: string) => void items.delete(key),
-    getAllKeys: async () => [...items.keys()],
-  };
+  const storage = createMemoryStorage();
   return {
     server,
     backend: createMemoryBackend(server),

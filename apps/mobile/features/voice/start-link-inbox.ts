@@ -52,8 +52,8 @@ export function createStartLinkInbox(storage: KeyValueStorage): StartLinkInbox {
     const handler = currentHandler;
     const link = state.pendingUrl === null ? null : parseStartLink(state.pendingUrl);
     if (!handler || !link) return;
-    await updateState({ pendingUrl: null });
     await handler(link);
+    await updateState({ pendingUrl: null });
   }
 
   return {
