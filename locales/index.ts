@@ -5,6 +5,7 @@ import errors from "./en/errors.json";
 import games from "./en/games.json";
 import groups from "./en/groups.json";
 import sharing from "./en/sharing.json";
+import standings from "./en/standings.json";
 import sync from "./en/sync.json";
 import validation from "./en/validation.json";
 import voice from "./en/voice.json";
@@ -17,6 +18,7 @@ export const en = {
   games,
   groups,
   sharing,
+  standings,
   sync,
   validation,
   voice,

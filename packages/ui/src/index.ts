@@ -4,6 +4,7 @@ export { IconButton } from "./controls/icon-button";
 export { Input, type InputProps } from "./controls/input";
 export { MenuItem } from "./controls/menu-item";
 export { NumberInput, Stepper } from "./controls/number-input";
+export { SegmentedControl } from "./controls/segmented-control";
 export { Toggle } from "./controls/toggle";
 export { Touchable } from "./controls/touchable";
 export { Badge } from "./display/badge";

@@ -1,0 +1,57 @@
+import { type GroupStats, toCents } from "@potright/domain";
+import { CARD_RADIUS, Row, Text } from "@potright/ui";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useFormats } from "../../lib/formats";
+
+function GroupFigure({ label, value, note }: { label: string; value: string; note?: string }) {
+  return (
+    <View accessible style={{ maxWidth: "100%" }}>
+      <Text color="onFillMuted" variant="caption">
+        {label}
+      </Text>
+      <Text color="onFill" tabular variant="figure">
+        {value}
+      </Text>
+      {note && (
+        <Text color="onFillMuted" variant="caption">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function GroupStatsCard({ stats }: { stats: GroupStats }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormats();
+  const { gameCount, entryCount, totalBet, averageGuestCount } = stats;
+  // Plain numbers follow the format of amounts: grouped, with two decimals unless whole.
+  const formatNumber = (value: number) => formatAmount(toCents(Math.round(value * 100)));
+  return (
+    <Row
+      alignItems="flex-start"
+      backgroundColor="navy"
+      borderRadius={CARD_RADIUS}
+      flexWrap="wrap"
+      gap={12}
+      justifyContent="space-between"
+      padding={16}
+      testID="group-stats"
+    >
+      <GroupFigure
+        label={t("standings.stats.games")}
+        note={
+          gameCount === entryCount ? undefined : t("standings.inEntries", { count: entryCount })
+        }
+        value={formatNumber(gameCount)}
+      />
+      <GroupFigure label={t("standings.stats.totalBet")} value={formatAmount(totalBet)} />
+      <GroupFigure
+        label={t("standings.stats.averageGuests")}
+        value={formatNumber(averageGuestCount)}
+      />
+    </Row>
+  );
+}
