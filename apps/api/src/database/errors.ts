@@ -18,3 +18,8 @@ export function isTransientDatabaseError(error: unknown): boolean {
     error instanceof Error && ("syscall" in error || CONNECTION_FAILURE_MESSAGE.test(error.message))
   );
 }
+
+/** True when a statement wrote a game whose id belongs to another group. */
+export function isGameIdConflict(error: unknown): boolean {
+  return error instanceof DatabaseError && error.constraint === "games_fixed_group";
+}

@@ -7,10 +7,20 @@ export function matchAnyId(ids: readonly string[]): RawBuilder<string> {
   return sql`any(${ids}::uuid[])`;
 }
 
-/** Selects `rows` with all columns of `table` from one parameter. An omitted column is null. */
-export function selectRows<Table extends keyof Tables>(
+/** Sends all `rows` as one JSON parameter, so the statement's text is the same for any number. */
+export function buildBulkInsert<Table extends keyof Tables>(
   table: Table,
+  columns: readonly (keyof Tables[Table] & string)[],
   rows: readonly Insertable<Tables[Table]>[],
 ): RawBuilder<unknown> {
-  return sql`select * from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
+  const tableName = sql.raw(table);
+  const columnList = sql.raw(columns.join(", "));
+  return sql`
+    insert into ${tableName} (${columnList})
+    select ${columnList} from json_populate_recordset(null::${tableName}, ${JSON.stringify(rows)})`;
+}
+
+/** Builds the SET list of an upsert that overwrites `columns`. */
+export function assignExcluded(columns: readonly string[]): RawBuilder<unknown> {
+  return sql.raw(columns.map((column) => `${column} = excluded.${column}`).join(", "));
 }

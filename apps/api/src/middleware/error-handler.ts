@@ -2,7 +2,7 @@ import type { ErrorHandler } from "hono";
 import { HTTPException } from "hono/http-exception";
 import type { Logger } from "pino";
 
-import { isTransientDatabaseError } from "../database/errors";
+import { isGameIdConflict, isTransientDatabaseError } from "../database/errors";
 import { sendRefusal } from "../envelope";
 import { RateLimitError, RefusalError } from "../refusal-error";
 
@@ -14,6 +14,7 @@ export function createErrorHandler(logger: Logger): ErrorHandler {
     if (error instanceof RefusalError) return sendRefusal(c, error.refusal);
     // Hono's validator throws this for malformed JSON.
     if (error instanceof HTTPException) return sendRefusal(c, { code: "invalid_request" });
+    if (isGameIdConflict(error)) return sendRefusal(c, { code: "id_conflict", field: "game.id" });
     if (isTransientDatabaseError(error)) {
       logger.warn({ error }, "Database unavailable");
       return sendRefusal(c, { code: "unavailable" });

@@ -1,4 +1,4 @@
-import type { MiddlewareHandler } from "hono";
+import type { Context, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 
 import { RefusalError } from "../refusal-error";
@@ -11,20 +11,27 @@ function refuseOversizedBody(): never {
   throw new RefusalError("payload_too_large");
 }
 
+async function readBody(c: Context, maxBytes: number): Promise<string> {
+  const contentLength = c.req.header("Content-Length");
+  if (Number(contentLength) > maxBytes) refuseOversizedBody();
+  // bodyLimit wraps the body in a web stream, which is slow, so only chunked bodies go through it.
+  if (contentLength === undefined) {
+    await bodyLimit({ maxSize: maxBytes, onError: refuseOversizedBody })(c, async () => {});
+  }
+  return c.req.text();
+}
+
 /** Checks the content type, size and structure of the body before a validator parses it. */
 export function requireJsonBody(maxBytes = DEFAULT_MAX_BODY_BYTES): MiddlewareHandler {
-  const limitBodySize = bodyLimit({ maxSize: maxBytes, onError: refuseOversizedBody });
   return async (c, next) => {
-    // The validator would read another content type as {}, which is a valid empty edit.
     if (!JSON_CONTENT_TYPE.test(c.req.header("Content-Type") ?? "")) {
       throw new RefusalError("invalid_request", "Content-Type");
     }
-    try {
-      await limitBodySize(c, async () => checkJsonStructure(await c.req.text()));
-    } catch (error) {
+    const text = await readBody(c, maxBytes).catch((error: unknown) => {
       // Any other error means that the client stopped sending the body.
       throw error instanceof RefusalError ? error : new RefusalError("invalid_request");
-    }
+    });
+    checkJsonStructure(text);
     await next();
   };
 }

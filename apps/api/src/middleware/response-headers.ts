@@ -26,13 +26,18 @@ export function setSecurityHeaders(connectOrigins: readonly string[]): Middlewar
   });
 }
 
+/** A request from any other origin gets no CORS headers, so the browser blocks it. */
 export function allowOrigins(origins: string[] | "*"): MiddlewareHandler {
-  return cors({
+  const setCorsHeaders = cors({
     origin: origins,
     allowMethods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
     exposeHeaders: ["Retry-After"],
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
   });
+  return (c, next) => {
+    const isAllowed = origins === "*" || origins.includes(c.req.header("Origin") ?? "");
+    return isAllowed ? setCorsHeaders(c, next) : next();
+  };
 }
 
 /** `/groups/:id` is also a page, so a cached API response could be shown in place of the app. */

@@ -36,6 +36,16 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index games_version on games (group_id, version);
     create index games_created_by on games (created_by);
 
+    create function refuse_group_change() returns trigger language plpgsql as $$
+    begin
+      raise check_violation using
+        message = 'A game cannot move to another group',
+        constraint = 'games_fixed_group';
+    end $$;
+
+    create trigger games_fixed_group before update on games
+      for each row when (old.group_id <> new.group_id) execute function refuse_group_change();
+
     create table game_entries (
       game_id uuid not null references games on delete cascade,
       player_id uuid not null references players,

@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import type { Executor } from "../database/tables";
 
 /** Builds the GameRecord of the current `games` row. The columns that a state lacks are null. */
-const GAME_RECORD_JSON = sql<GameRecord>`
+export const GAME_RECORD_JSON = sql<GameRecord>`
   json_strip_nulls(json_build_object(
     'writeId', write_id,
     'updatedAt', (extract(epoch from updated_at) * 1000)::bigint,
@@ -28,7 +28,7 @@ const GAME_RECORD_JSON = sql<GameRecord>`
   ))`;
 
 /** Restores the entry order and the key order, neither of which the database keeps. */
-function normalizeRecord(record: GameRecord): GameRecord {
+export function normalizeRecord(record: GameRecord): GameRecord {
   return {
     ...record,
     game: record.game.state === "closed" ? normalizeClosedGame(record.game) : record.game,
@@ -54,35 +54,4 @@ export async function listGameRecords(
     .orderBy("version")
     .execute();
   return rows.map((row) => normalizeRecord(row.record));
-}
-
-interface GameWriteState {
-  players: { id: string }[];
-  openGameId: string | null;
-  /** The game stored under the requested id, in whichever group. */
-  stored: { groupId: string; record: GameRecord } | null;
-}
-
-/** Reads in one round trip all that a write to `gameId` is decided on. */
-export async function loadGameWriteState(
-  db: Executor,
-  groupId: string,
-  gameId: string,
-): Promise<GameWriteState> {
-  const state = await db
-    .selectNoFrom([
-      sql<GameWriteState["players"]>`(
-        select json_agg(json_build_object('id', id)) from players where group_id = ${groupId}
-      )`.as("players"),
-      sql<GameWriteState["openGameId"]>`(
-        select id from games where group_id = ${groupId} and state = 'open'
-      )`.as("openGameId"),
-      sql<GameWriteState["stored"]>`(
-        select json_build_object('groupId', group_id, 'record', ${GAME_RECORD_JSON})
-        from games where id = ${gameId}
-      )`.as("stored"),
-    ])
-    .executeTakeFirstOrThrow();
-  const { stored } = state;
-  return { ...state, stored: stored && { ...stored, record: normalizeRecord(stored.record) } };
 }

@@ -5,14 +5,37 @@ import {
   type GameRecord,
   isTombstone,
 } from "@potright/domain";
-import { type Insertable, sql } from "kysely";
+import { type Insertable, type RawBuilder, sql } from "kysely";
 
-import { matchAnyId, selectRows } from "../database/expressions";
+import { assignExcluded, buildBulkInsert } from "../database/expressions";
 import type { Executor, Tables } from "../database/tables";
-import { discardCachedPlans } from "./maintenance";
+import { buildGroupChange, type WriteKey } from "./group-changes";
 
 /** Bounds the duration of one statement, and of the synchronous work that precedes it. */
 const GAMES_PER_STATEMENT = 500;
+
+// Assigning group_id makes the games_fixed_group trigger refuse the id of another group's game.
+const GAME_UPDATE_COLUMNS = [
+  "group_id",
+  "state",
+  "started_at",
+  "duration_min",
+  "guest_count",
+  "games_played",
+  "bet_per_player",
+  "guest_rebuy",
+  "remainder",
+  "has_error",
+  "overwritten",
+  "write_id",
+  "version",
+  "updated_at",
+] as const;
+const GAME_COLUMNS = ["id", "created_by", ...GAME_UPDATE_COLUMNS] as const;
+const ENTRY_UPDATE_COLUMNS = ["absent", "gain", "rebuy", "balance", "rank"] as const;
+const ENTRY_COLUMNS = ["game_id", "player_id", ...ENTRY_UPDATE_COLUMNS] as const;
+const GAME_ASSIGNMENTS = assignExcluded(GAME_UPDATE_COLUMNS);
+const ENTRY_ASSIGNMENTS = assignExcluded(ENTRY_UPDATE_COLUMNS);
 
 /** What is stored with each game besides its record. */
 export interface GameStamp {
@@ -63,69 +86,64 @@ function buildEntryRows(game: ClosedGame): Insertable<Tables["game_entries"]>[] 
   );
 }
 
-function* splitIntoBatches<Item>(items: readonly Item[]): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += GAMES_PER_STATEMENT) {
-    yield items.slice(start, start + GAMES_PER_STATEMENT);
+/** Builds the WITH items that store `records` in order, provided that `condition` holds. */
+function buildGameUpsert(
+  records: readonly GameRecord[],
+  stamp: GameStamp,
+  condition: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  const gameRows = records.map((record) => buildGameRow(record, stamp));
+  const entryRows = records.flatMap(({ game }) =>
+    game.state === "closed" ? buildEntryRows(game) : [],
+  );
+  return sql`
+    stored_games as (
+      ${buildBulkInsert("games", GAME_COLUMNS, gameRows)} where ${condition}
+      on conflict (id) do update set ${GAME_ASSIGNMENTS}
+      returning id, state
+    ), stored_entries as (
+      ${buildBulkInsert("game_entries", ENTRY_COLUMNS, entryRows)} where ${condition}
+      on conflict (game_id, player_id) do update set ${ENTRY_ASSIGNMENTS}
+    ), deleted_entries as (
+      delete from game_entries
+      where game_id = any(array(select id from stored_games where state <> 'closed'))
+    )`;
+}
+
+/** Stores `records` with their derived fields. The caller must hold the group's lock. */
+export async function upsertGameRecords(
+  transaction: Executor,
+  records: readonly GameRecord[],
+  stamp: GameStamp,
+): Promise<void> {
+  for (let start = 0; start < records.length; start += GAMES_PER_STATEMENT) {
+    const batch = records.slice(start, start + GAMES_PER_STATEMENT);
+    await sql`with ${buildGameUpsert(batch, stamp, sql`true`)} select`.execute(transaction);
   }
 }
 
-async function upsertGameRows(db: Executor, rows: Insertable<Tables["games"]>[]): Promise<number> {
-  const { numAffectedRows } = await sql`
-    insert into games ${selectRows("games", rows)}
-    on conflict (id) do update set
-      state = excluded.state,
-      started_at = excluded.started_at,
-      duration_min = excluded.duration_min,
-      guest_count = excluded.guest_count,
-      games_played = excluded.games_played,
-      bet_per_player = excluded.bet_per_player,
-      guest_rebuy = excluded.guest_rebuy,
-      remainder = excluded.remainder,
-      has_error = excluded.has_error,
-      overwritten = excluded.overwritten,
-      write_id = excluded.write_id,
-      version = excluded.version,
-      updated_at = excluded.updated_at
-    where games.group_id = excluded.group_id
-  `.execute(db);
-  return Number(numAffectedRows);
-}
-
-async function upsertEntries(db: Executor, games: ClosedGame[]): Promise<void> {
-  await sql`
-    insert into game_entries ${selectRows("game_entries", games.flatMap(buildEntryRows))}
-    on conflict (game_id, player_id) do update set
-      absent = excluded.absent,
-      gain = excluded.gain,
-      rebuy = excluded.rebuy,
-      balance = excluded.balance,
-      rank = excluded.rank
-  `.execute(db);
+interface GameChange {
+  write: WriteKey;
+  record: GameRecord | undefined;
+  gameCountDelta: number;
+  expectedVersion: number;
 }
 
 /**
- * Stores `records` in order, with their derived fields. Returns false when a game id belongs to
- * another group. The caller must then roll back.
+ * Stores `record` and accepts `write` in one atomic statement. Returns false, having stored
+ * nothing, when the group no longer has `expectedVersion`.
  */
-export async function upsertGameRecords(
+export async function commitGameChange(
   db: Executor,
-  records: readonly GameRecord[],
-  stamp: GameStamp,
+  { record, ...change }: GameChange,
+  now: Date,
 ): Promise<boolean> {
-  for (const batch of splitIntoBatches(records)) {
-    const rows = batch.map((record) => buildGameRow(record, stamp));
-    if ((await upsertGameRows(db, rows)) < rows.length) return false;
-  }
-  if (records.length > GAMES_PER_STATEMENT) await discardCachedPlans(db);
-
-  const games = records.map((record) => record.game);
-  for (const batch of splitIntoBatches(games.filter((game) => game.state === "closed"))) {
-    await upsertEntries(db, batch);
-  }
-  // "deleted" is the only state that can follow "closed", so no other game has stale entries.
-  const deletedIds = games.filter((game) => game.state === "deleted").map((game) => game.id);
-  for (const batch of splitIntoBatches(deletedIds)) {
-    await db.deleteFrom("game_entries").where("game_id", "=", matchAnyId(batch)).execute();
-  }
-  return true;
+  const { groupId, userId } = change.write;
+  const stamp = { groupId, userId, version: change.expectedVersion + 1 };
+  const { rows } = await sql`
+    with ${buildGroupChange({ ...change, type: "game.changed", groupId }, now)},
+      ${buildGameUpsert(record ? [record] : [], stamp, sql`exists (select from changed_group)`)}
+    select id from changed_group
+  `.execute(db);
+  return rows.length > 0;
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 
 import type { Executor } from "../database/tables";
 import type { MemberKey } from "./memberships";
@@ -16,40 +16,53 @@ export interface GroupChange extends Omit<GroupNotification, "cursor"> {
   write?: WriteKey;
   /** The change in the number of open and closed games. */
   gameCountDelta?: number;
+  /** When given, the change applies only if the group still has this version. */
+  expectedVersion?: number;
 }
 
-/** Increments the group's version, moves its cursor, logs the change and notifies every instance. */
+/**
+ * Builds the WITH items that increment the group's version, move its cursor, log the change and
+ * notify every instance. `changed_group` has a row only when the change applies.
+ */
+export function buildGroupChange(change: GroupChange, now: Date): RawBuilder<unknown> {
+  const { write, gameCountDelta = 0, expectedVersion = null, ...event } = change;
+  const cursor = randomUUID();
+  return sql`
+    changed_group as (
+      update groups
+      set version = version + 1, cursor = ${cursor}, updated_at = ${now},
+        game_count = game_count + ${gameCountDelta}
+      where id = ${event.groupId} and version = coalesce(${expectedVersion}, version)
+      returning id, version, cursor
+    ), logged_change as (
+      insert into group_changes (cursor, group_id, version, user_id, write_id)
+      select cursor, id, version, ${write?.userId ?? null}, ${write?.writeId ?? null}
+      from changed_group
+      returning ${buildNotifyCall({ ...event, cursor })}
+    )`;
+}
+
+/** The caller must hold the group's lock. */
 export async function recordGroupChange(
   db: Executor,
   change: GroupChange,
   now: Date,
 ): Promise<void> {
-  const { write, gameCountDelta = 0, ...event } = change;
-  const cursor = randomUUID();
-  await sql`
-    with changed_group as (
-      update groups
-      set version = version + 1, cursor = ${cursor}, updated_at = ${now},
-        game_count = game_count + ${gameCountDelta}
-      where id = ${event.groupId}
-      returning id, version, cursor
-    )
-    insert into group_changes (cursor, group_id, version, user_id, write_id)
-    select cursor, id, version, ${write?.userId ?? null}, ${write?.writeId ?? null}
-    from changed_group
-    returning ${buildNotifyCall({ ...event, cursor })}
-  `.execute(db);
+  await sql`with ${buildGroupChange(change, now)} select from changed_group`.execute(db);
 }
 
-export async function isWriteAccepted(db: Executor, key: WriteKey): Promise<boolean> {
-  // A condition on group_id would let the planner scan the group's whole history instead.
-  const rows = await db
-    .selectFrom("group_changes")
-    .select("group_id")
-    .where("user_id", "=", key.userId)
-    .where("write_id", "=", key.writeId)
-    .execute();
-  return rows.some((row) => row.group_id === key.groupId);
+/** The group is compared outside the WHERE clause, so the planner cannot scan its whole history. */
+export function buildIsAccepted({ groupId, userId, writeId }: WriteKey): RawBuilder<boolean> {
+  return sql`${groupId} = any(array(
+    select group_id from group_changes where user_id = ${userId} and write_id = ${writeId}
+  ))`;
+}
+
+export async function isWriteAccepted(db: Executor, write: WriteKey): Promise<boolean> {
+  const { isAccepted } = await db
+    .selectNoFrom(buildIsAccepted(write).as("isAccepted"))
+    .executeTakeFirstOrThrow();
+  return isAccepted;
 }
 
 export async function findCursorVersion(
@@ -65,20 +78,25 @@ export async function findCursorVersion(
   return row?.group_id === groupId ? row.version : undefined;
 }
 
+/** The user is compared outside the WHERE clause, so the planner cannot scan their whole history. */
 export async function listAcceptedWriteIds(
   db: Executor,
   key: MemberKey,
   sinceVersion: number,
 ): Promise<string[]> {
-  const rows = await db
+  const { writeIds } = await db
     .selectFrom("group_changes")
-    .select("write_id")
+    .select((eb) =>
+      eb.fn
+        .agg<string[] | null>("json_agg", ["write_id"])
+        .orderBy("version")
+        .filterWhere("user_id", "=", key.userId)
+        .as("writeIds"),
+    )
     .where("group_id", "=", key.groupId)
     .where("version", ">", sinceVersion)
-    .where("user_id", "=", key.userId)
-    .orderBy("version")
-    .execute();
-  return rows.flatMap((row) => row.write_id ?? []);
+    .executeTakeFirstOrThrow();
+  return writeIds ?? [];
 }
 
 /** Keeps only the changes of a deleted group that can answer a repeated write. */

@@ -1,7 +1,6 @@
 import type { Group, GroupSummary } from "@potright/domain";
 
 import type { Executor } from "../database/tables";
-import { discardCachedPlans } from "./maintenance";
 
 export interface StoredGroup {
   id: string;
@@ -104,7 +103,6 @@ export async function updateGroup(
 
 /** Deletes the group with its games, entries, players and memberships. */
 export async function deleteGroupRows(db: Executor, groupId: string): Promise<void> {
-  await discardCachedPlans(db);
   // Entries reference players, so they must be gone before the cascade reaches the players.
   await db.deleteFrom("games").where("group_id", "=", groupId).execute();
   await db.deleteFrom("groups").where("id", "=", groupId).execute();

@@ -17,14 +17,17 @@ export interface GroupAccess {
 }
 
 /** Refuses a former member with the reason, and anyone else as if the group did not exist. */
+export async function refuseNonMember(db: Executor, caller: MemberKey): Promise<never> {
+  throw new RefusalError((await findDepartureReason(db, caller)) ?? "group_not_found");
+}
+
 export async function requireMembership(
   db: Executor,
   group: StoredGroup | undefined,
   caller: MemberKey,
 ): Promise<GroupAccess> {
   const role = await findRole(db, caller);
-  if (group && role) return { group, role };
-  throw new RefusalError((await findDepartureReason(db, caller)) ?? "group_not_found");
+  return group && role ? { group, role } : refuseNonMember(db, caller);
 }
 
 export function requireRight(isGranted: boolean): void {

@@ -1,8 +1,8 @@
-import type { GameRecord, Group } from "@potright/domain";
+import type { Group } from "@potright/domain";
 
 import type { Executor } from "../database/tables";
 import { RefusalError } from "../refusal-error";
-import { type GameStamp, upsertGameRecords } from "../repositories/game-writes";
+import type { GameStamp } from "../repositories/game-writes";
 import {
   type GroupChange,
   isWriteAccepted,
@@ -50,14 +50,4 @@ export function runGroupWrite(
 
 export async function savePlayers(transaction: Executor, group: Group): Promise<void> {
   if (!(await upsertPlayers(transaction, group))) throw new RefusalError("id_conflict", "players");
-}
-
-export async function saveGameRecords(
-  transaction: Executor,
-  records: readonly GameRecord[],
-  stamp: GameStamp,
-): Promise<void> {
-  if (!(await upsertGameRecords(transaction, records, stamp))) {
-    throw new RefusalError("id_conflict", "game.id");
-  }
 }

@@ -9,6 +9,7 @@ import {
 
 import type { Executor } from "../database/tables";
 import { RefusalError, unwrapOutcome } from "../refusal-error";
+import { upsertGameRecords } from "../repositories/game-writes";
 import {
   deleteAnonymousChanges,
   isWriteAccepted,
@@ -25,7 +26,7 @@ import { endMemberships, hasFormerMembers, insertMembership } from "../repositor
 import { listPlayers } from "../repositories/players";
 import { enforceGroupLimit, lockAccount, requireRight } from "./access";
 import { getCurrentDate, type StorageContext } from "./context";
-import { runGroupWrite, saveGameRecords, savePlayers } from "./group-write";
+import { runGroupWrite, savePlayers } from "./group-write";
 import { generateUnusedShareCode } from "./share-codes";
 
 export function listGroups({ db }: StorageContext, userId: string): Promise<GroupSummary[]> {
@@ -58,7 +59,7 @@ export function createGroup(
     }
     await savePlayers(transaction, group);
     await insertMembership(transaction, write, "owner", now);
-    await saveGameRecords(transaction, records, { groupId, userId, version: 1 });
+    await upsertGameRecords(transaction, records, { groupId, userId, version: 1 });
     await recordGroupChange(
       transaction,
       { type: "group.changed", groupId, write, gameCountDelta: records.length },

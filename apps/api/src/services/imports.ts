@@ -10,12 +10,13 @@ import {
 
 import { unwrapOutcome } from "../refusal-error";
 import { listGameRecords } from "../repositories/game-reads";
+import { upsertGameRecords } from "../repositories/game-writes";
 import type { WriteKey } from "../repositories/group-changes";
 import { updateGroup } from "../repositories/groups";
 import { deleteUnlistedPlayers, listPlayers } from "../repositories/players";
 import { requireRight } from "./access";
 import type { StorageContext } from "./context";
-import { runGroupWrite, saveGameRecords, savePlayers } from "./group-write";
+import { runGroupWrite, savePlayers } from "./group-write";
 import { createGroup } from "./groups";
 
 export function importAsNewGroup(
@@ -47,7 +48,7 @@ export function replaceGroup(
 
     await updateGroup(transaction, group.id, { name: replacement.group.name });
     await savePlayers(transaction, replacement.group);
-    await saveGameRecords(transaction, replacement.records, stamp);
+    await upsertGameRecords(transaction, replacement.records, stamp);
     await deleteUnlistedPlayers(transaction, replacement.group);
     await recordChange({
       type: "group.changed",
