@@ -27,12 +27,10 @@ const originSchema = z
   );
 
 const settingsSchema = z.object({
-  DATABASE_URL: z
-    .string("is required")
-    .regex(
-      /^postgres(?:ql)?:\/\//,
-      "must be a URL such as postgres://user:password@host:5432/name",
-    ),
+  DATABASE_URL: z.url({
+    protocol: /^postgres(?:ql)?$/,
+    error: "must be a URL such as postgres://user:password@host:5432/name",
+  }),
   DATABASE_POOL_SIZE: createIntegerSchema(1, 1000).default(DEFAULT_POOL_SIZE),
   PORT: createIntegerSchema(0, 65_535).default(3000),
   HOST: z.string().optional(),

@@ -91,3 +91,12 @@ export async function saveGame(
   if (error) throw new Error(`The game write was refused: ${JSON.stringify(error)}`);
   return write;
 }
+
+export function sendReplacement(
+  client: ApiClient,
+  groupId: string,
+  content: GroupImport,
+  writeId = randomUUID(),
+): Promise<ApiResponse<null>> {
+  return client.sendRequest("PUT", `/groups/${groupId}/import`, { writeId, content });
+}

@@ -30,3 +30,15 @@ export async function connectSocket(
   await Promise.race([once(testSocket.socket, "message"), testSocket.closeCode]);
   return testSocket;
 }
+
+/** Resolves with the first message of `type`, whether it has already arrived or not. */
+export async function waitForMessage(
+  { socket, messages }: TestSocket,
+  type: SocketMessage["type"],
+): Promise<SocketMessage> {
+  for (;;) {
+    const message = messages.find((candidate) => candidate.type === type);
+    if (message) return message;
+    await once(socket, "message");
+  }
+}
