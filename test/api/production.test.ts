@@ -5,6 +5,7 @@ import { afterAll, beforeEach, describe, expect, it, onTestFinished } from "vite
 
 import { createApiClient, requestNonce } from "./helpers/api-client";
 import { buildClosedGame, buildGameWrite, buildOpenGame } from "./helpers/builders";
+import { startDatabaseProxy } from "./helpers/database-proxy";
 import { createOwnedGroup, pullGroup, saveGame, sendGameWrite } from "./helpers/group-calls";
 import { holdGroupLock } from "./helpers/group-lock";
 import { connectSocket } from "./helpers/group-socket";
@@ -23,6 +24,10 @@ async function startInstance(databaseUrl = devServer.databaseUrl, settings = {})
   const instance = await startProductionServer(bundle, databaseUrl, settings);
   onTestFinished(() => instance.stop());
   return instance;
+}
+
+function runUntilExit(env) {
+  return spawnSync(process.execPath, [bundle.entryPath], { env, encoding: "utf8" });
 }
 
 it("holds nothing from dev/", async () => {
@@ -62,13 +67,20 @@ it("lists every bad setting at once and exits", () => {
     LOG_LEVEL: "loud",
   };
 
-  const { status, stderr } = spawnSync(process.execPath, [bundle.entryPath], {
-    env,
-    encoding: "utf8",
-  });
+  const { status, stderr } = runUntilExit(env);
 
   expect(status).toBe(1);
   expect(stderr.match(/(?<=^ {2})\w+/gm)).toEqual(["DATABASE_URL", ...Object.keys(env)]);
+});
+
+it("exits with one line when PostgreSQL is unreachable", async () => {
+  const proxy = await startDatabaseProxy(devServer.databaseUrl);
+  proxy.disconnect();
+
+  const { status, stderr } = runUntilExit({ DATABASE_URL: proxy.databaseUrl });
+
+  expect(status).toBe(1);
+  expect(stderr).toMatch(/^Could not migrate the database at DATABASE_URL: .*ECONNREFUSED.*\n$/);
 });
 
 it("starts two instances together on an empty database", async () => {

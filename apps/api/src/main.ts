@@ -53,12 +53,18 @@ async function runServer(settings: Settings): Promise<void> {
   logger.info("Server stopped");
 }
 
-const settings = parseSettings(process.env);
-if (settings.ok) {
+/** Joins the messages of `error` and its causes. No user data is involved before the start. */
+function describeStartupError(error: unknown): string {
+  if (error instanceof AggregateError) return error.errors.map(describeStartupError).join("; ");
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? `${error.message}: ${describeStartupError(error.cause)}` : error.message;
+}
+
+try {
+  const settings = parseSettings(process.env);
+  if (!settings.ok) throw new Error(["Invalid settings:", ...settings.error].join("\n  "));
   await runServer(settings.value);
-} else {
-  process.stderr.write(
-    `Invalid settings:\n${settings.error.map((line) => `  ${line}\n`).join("")}`,
-  );
+} catch (error) {
+  process.stderr.write(`${describeStartupError(error)}\n`);
   process.exitCode = 1;
 }

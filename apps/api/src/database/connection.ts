@@ -49,7 +49,7 @@ export function createDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE
   const pool = new Pool({
     ...config,
     max: poolSize,
-    onConnect: (client) => client.query(PLANNER_SETTINGS),
+    verify: (client, done) => client.query(PLANNER_SETTINGS, done),
   });
   pool.on("error", ignoreConnectionError);
   pool.on("connect", (client) => client.on("error", ignoreConnectionError));

@@ -1,4 +1,4 @@
-import type { Context, MiddlewareHandler } from "hono";
+import type { Context, Env, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 
 import { RefusalError } from "../refusal-error";
@@ -11,7 +11,7 @@ function refuseOversizedBody(): never {
   throw new RefusalError("payload_too_large");
 }
 
-async function readBody(c: Context, maxBytes: number): Promise<string> {
+async function readBody(c: Context<Env, string>, maxBytes: number): Promise<string> {
   const contentLength = c.req.header("Content-Length");
   if (Number(contentLength) > maxBytes) refuseOversizedBody();
   // bodyLimit wraps the body in a web stream, which is slow, so only chunked bodies go through it.
@@ -22,7 +22,7 @@ async function readBody(c: Context, maxBytes: number): Promise<string> {
 }
 
 /** Checks the content type, size and structure of the body before a validator parses it. */
-export function requireJsonBody(maxBytes = DEFAULT_MAX_BODY_BYTES): MiddlewareHandler {
+export function requireJsonBody(maxBytes = DEFAULT_MAX_BODY_BYTES): MiddlewareHandler<Env> {
   return async (c, next) => {
     if (!JSON_CONTENT_TYPE.test(c.req.header("Content-Type") ?? "")) {
       throw new RefusalError("invalid_request", "Content-Type");
