@@ -1,3 +1,9 @@
+export * from "./export-file/file-name";
+export type { FileProblem } from "./export-file/file-problem";
+export type { ReportProgress } from "./export-file/progress";
+export * from "./export-file/read-export-file";
+export * from "./export-file/scoreboard-csv";
+export * from "./export-file/write-export-file";
 export * from "./game/game";
 export * from "./game/game-history";
 export * from "./game/game-result";
