@@ -7,6 +7,7 @@ import groups from "./en/groups.json";
 import sharing from "./en/sharing.json";
 import standings from "./en/standings.json";
 import sync from "./en/sync.json";
+import transfer from "./en/transfer.json";
 import validation from "./en/validation.json";
 import voice from "./en/voice.json";
 
@@ -20,6 +21,7 @@ export const en = {
   sharing,
   standings,
   sync,
+  transfer,
   validation,
   voice,
 };

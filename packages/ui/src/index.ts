@@ -15,6 +15,7 @@ export { Text } from "./display/text";
 export { Banner } from "./feedback/banner";
 export { Dialog } from "./feedback/dialog";
 export { Notice } from "./feedback/notice";
+export { ProgressBar } from "./feedback/progress-bar";
 export { ToastProvider, useToast } from "./feedback/toast";
 export { useAnnouncement } from "./feedback/use-announcement";
 export { FooterBar } from "./layout/footer-bar";

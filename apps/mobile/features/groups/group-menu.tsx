@@ -7,17 +7,20 @@ import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import LogOut from "lucide-react-native/icons/log-out";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
+import Upload from "lucide-react-native/icons/upload";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Confirmation } from "../../components/confirmation";
 import { getGroupPath } from "../../lib/navigation";
+import { ExportChoices } from "../transfer/export-choices";
+import { ImportMenuItem } from "../transfer/import-buttons";
 import { SHORTCUT_ICON, SHORTCUT_PLATFORM } from "../voice/shortcut-platform";
 import { ShortcutSetup } from "../voice/shortcut-suggestion";
 import { useCurrentGroup } from "./current-group";
 
-type MenuStep = "items" | "shortcut" | "delete" | "leave";
+type MenuStep = "items" | "shortcut" | "export" | "delete" | "leave";
 
 function MenuItems({ onStep, onClose }: { onStep: (step: MenuStep) => void; onClose: () => void }) {
   const { t } = useTranslation();
@@ -55,6 +58,12 @@ function MenuItems({ onStep, onClose }: { onStep: (step: MenuStep) => void; onCl
             />
           </>
         )}
+        <MenuItem
+          icon={Upload}
+          label={t("transfer.export.title")}
+          onPress={() => onStep("export")}
+        />
+        {canManageGroup(role) && <ImportMenuItem onClose={onClose} />}
         {canManageGroup(role) ? (
           <MenuItem
             icon={Trash}
@@ -84,6 +93,7 @@ function GroupMenuDialog({ onClose }: { onClose: () => void }) {
   const titles = {
     items: name,
     shortcut: t(`voice.${SHORTCUT_PLATFORM}.title`),
+    export: t("transfer.export.title"),
     delete: t("groups.deleteTitle"),
     leave: t("groups.leaveTitle"),
   };
@@ -91,6 +101,7 @@ function GroupMenuDialog({ onClose }: { onClose: () => void }) {
     <Dialog onClose={onClose} title={titles[step]}>
       {step === "items" && <MenuItems onClose={onClose} onStep={setStep} />}
       {step === "shortcut" && <ShortcutSetup onClose={onClose} />}
+      {step === "export" && <ExportChoices onClose={onClose} />}
       {step === "delete" && (
         <Confirmation
           confirmLabel={t("common.delete")}

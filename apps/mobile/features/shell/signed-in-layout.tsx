@@ -3,6 +3,7 @@ import { Stack } from "expo-router";
 
 import { CurrentUserContext } from "../account/current-user";
 import { SyncListeners } from "../sync/sync-listeners";
+import { ImportSelectionProvider } from "../transfer/import-selection";
 import { StartLinkHandler } from "../voice/start-link-handler";
 
 export function SignedInLayout() {
@@ -10,7 +11,9 @@ export function SignedInLayout() {
   if (session.status !== "signedIn") return null;
   return (
     <CurrentUserContext value={session.user}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <ImportSelectionProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </ImportSelectionProvider>
       <SyncListeners />
       <StartLinkHandler />
     </CurrentUserContext>
