@@ -8,7 +8,7 @@ import type { Formats } from "../../lib/formats";
 export function describeProblem(
   t: TFunction,
   { formatDate }: Formats,
-  { cause, field, game, playerName }: FileProblem,
+  { cause, field, game, playerName, playerIndex }: FileProblem,
 ): string {
   const locationParts: string[] = [];
   if (game?.startedAt) {
@@ -17,7 +17,11 @@ export function describeProblem(
   } else if (game) {
     locationParts.push(t("transfer.problem.game", { position: game.index + 1 }));
   }
-  if (playerName) locationParts.push(isolateText(playerName));
+  if (playerName) {
+    locationParts.push(isolateText(playerName));
+  } else if (playerIndex !== undefined) {
+    locationParts.push(t("groups.editor.player", { position: playerIndex + 1 }));
+  }
 
   const causeText = t(`transfer.problem.causes.${cause}`, { field });
   if (locationParts.length === 0) return causeText;

@@ -22,6 +22,8 @@ export interface ProblemLocation {
   /** `index` is the game's index in the file. `startedAt` is missing when it is not valid. */
   game?: { index: number; startedAt?: string };
   playerName?: string;
+  /** The index in `players`, for a player whose name is not valid. */
+  playerIndex?: number;
 }
 
 /** The reason why a file cannot be imported. */

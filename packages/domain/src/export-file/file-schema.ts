@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { closedGameSchema, openGameSchema } from "../game/game";
+import { startTimeSchema } from "../game/start-time";
 import { playerSchema } from "../group/group";
 import { groupNameSchema } from "../group/names";
 import { LIMITS } from "../limits";
@@ -23,6 +24,12 @@ const decimalAmountSchema = z
 
 const rebuySchema = decimalAmountSchema.default(ZERO_CENTS);
 
+/** Also accepts a space for the "T" and an offset without its colon, as scripts often write them. */
+export const fileStartTimeSchema = z
+  .string()
+  .transform((text) => text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+  .pipe(startTimeSchema);
+
 const fileIdSchema = z.union([z.string().min(1), z.int()]);
 
 /** The reader parses the items one by one, so that it stops at the first invalid one. */
@@ -43,9 +50,10 @@ export const fileOutlineSchema = z.object({
 export const filePlayerSchema = playerSchema.extend({ id: fileIdSchema, order: z.int() });
 
 export const fileGameSchema = z.discriminatedUnion("state", [
-  openGameSchema.extend({ id: fileIdSchema }),
+  openGameSchema.extend({ id: fileIdSchema, startedAt: fileStartTimeSchema }),
   closedGameSchema.extend({
     id: fileIdSchema,
+    startedAt: fileStartTimeSchema,
     betPerPlayer: decimalAmountSchema,
     guestRebuy: rebuySchema,
     entries: unparsedItemsSchema,

@@ -66,6 +66,7 @@ describe("invalid content", () => {
   test.each([
     ["a newer version", { schemaVersion: 2, games: {} }, { cause: "newerVersion" }],
     ["no version", { schemaVersion: undefined }, { cause: "fieldInvalid", field: "schemaVersion" }],
+    ["no group name", { group: { id } }, { cause: "fieldInvalid", field: "group.name" }],
     ["no games key", { games: undefined }, { cause: "fieldInvalid", field: "games" }],
     ["a null game", { games: [null] }, { cause: "fieldInvalid", game: { index: 0 } }],
     ["no players", { players: [] }, { cause: "playerCountOutOfRange" }],
@@ -80,7 +81,8 @@ describe("invalid content", () => {
   test.each([
     [{ id: buildId(0) }, { cause: "playerRepeated", playerName: "Ben" }],
     [{ name: " ANN" }, { cause: "nameTaken", playerName: "ANN" }],
-    [{ name: "x".repeat(31) }, { cause: "playerNameTooLong" }],
+    [{ name: "x".repeat(31) }, { cause: "playerNameTooLong", playerIndex: 1 }],
+    [{ name: "Ben\0" }, { cause: "fieldInvalid", field: "name", playerIndex: 1 }],
     [{ color: "red" }, { cause: "colorInvalid", playerName: "Ben" }],
     [{ order: null }, { cause: "fieldInvalid", field: "order", playerName: "Ben" }],
   ])("a player with %j is refused", async (fields, expected) => {
@@ -140,6 +142,8 @@ describe("an edited file", () => {
   test.each([
     ["a byte-order mark", `\uFEFF${validText}`],
     ["tabs and CRLF", JSON.stringify(JSON.parse(validText), null, "\t").replaceAll("\n", "\r\n")],
+    ["a space in its times", validText.replaceAll("T20:", " 20:")],
+    ["offsets without a colon", validText.replaceAll("+01:00", "+0100")],
     ["decomposed accents", validText.normalize("NFD")],
     ["another spelling of a number", validText.replace('"gain":4.1', '"gain":0.4100e1')],
     ["reversed keys", mapObjects((entries) => entries.reverse())],

@@ -1,11 +1,16 @@
-import type { z } from "zod";
+import { z } from "zod";
 
-import { type Game, openGameSchema } from "../game/game";
+import type { Game } from "../game/game";
 import { type GroupImport, groupImportSchema } from "../group/group-import";
 import { LIMITS } from "../limits";
 import { failWith, type Outcome, succeedWith } from "../outcome";
 import { type FileProblem, type ProblemLocation, toFileProblem } from "./file-problem";
-import { fileHeaderSchema, fileOutlineSchema, SCHEMA_VERSION } from "./file-schema";
+import {
+  fileHeaderSchema,
+  fileOutlineSchema,
+  fileStartTimeSchema,
+  SCHEMA_VERSION,
+} from "./file-schema";
 import { createIdResolver } from "./id-resolver";
 import { parseFileText } from "./parse-file-text";
 import { isReportDue, type ReportProgress } from "./progress";
@@ -18,7 +23,7 @@ export interface FileSource {
   readText: () => Promise<string>;
 }
 
-const datedGameSchema = openGameSchema.pick({ startedAt: true });
+const datedGameSchema = z.object({ startedAt: fileStartTimeSchema });
 
 function locateGame(games: readonly unknown[], index: number): ProblemLocation {
   return { game: { index, startedAt: datedGameSchema.safeParse(games[index]).data?.startedAt } };
@@ -36,8 +41,10 @@ function readOutline(text: string): Outcome<z.infer<typeof fileOutlineSchema>, F
   }
 
   const outline = fileOutlineSchema.safeParse(json.value);
-  if (!outline.success) return failWith(toFileProblem(outline.error, "group"));
-  return succeedWith(outline.data);
+  if (outline.success) return succeedWith(outline.data);
+  // The whole path, because "name" alone would not say whose name it is.
+  const field = outline.error.issues[0]?.path.join(".");
+  return failWith({ ...toFileProblem(outline.error, "group"), field });
 }
 
 /** Applies the server's schema. The group is already valid, so an issue is at `games[index]`. */

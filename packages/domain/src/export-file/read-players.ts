@@ -12,11 +12,11 @@ export function readPlayers(
   resolveId: ResolveId,
 ): Outcome<Player[], FileProblem> {
   const filePlayers = [];
-  for (const value of values) {
+  for (const [playerIndex, value] of values.entries()) {
     const player = filePlayerSchema.safeParse(value);
     if (!player.success) {
       const playerName = namedPlayerSchema.safeParse(value).data?.name;
-      return failWith(toFileProblem(player.error, "players", { playerName }));
+      return failWith(toFileProblem(player.error, "players", { playerName, playerIndex }));
     }
     filePlayers.push({ ...player.data, id: resolveId(player.data.id) });
   }
