@@ -83,6 +83,9 @@ async function createScenario(callerName) {
   };
 }
 
+// A refused call changes nothing, so the refusals for one caller share a scenario.
+const refusalScenarios = await Promise.all(CALLERS.map(createScenario));
+
 describe.each(CALLS)("%s", (request, results, buildBody) => {
   const cases = CALLERS.map((callerName, index) => [callerName, results[index]]);
 
@@ -100,7 +103,7 @@ describe.each(CALLS)("%s", (request, results, buildBody) => {
   it.each(cases.filter(([, result]) => result !== "ok"))(
     "refuses and changes nothing: %s gets %s",
     async (callerName, code) => {
-      const scenario = await createScenario(callerName);
+      const scenario = refusalScenarios[CALLERS.indexOf(callerName)];
 
       const response = await sendCall(scenario);
 

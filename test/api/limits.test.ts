@@ -12,7 +12,9 @@ import {
   importGroup,
   pullGroup,
   saveGame,
+  sendReplacement,
 } from "./helpers/group-calls";
+import { holdGroupLock } from "./helpers/group-lock";
 import { startTestServer } from "./helpers/test-server";
 
 const server = await startTestServer();
@@ -58,6 +60,19 @@ it("refuses a subscriber beyond the member limit", async () => {
   await addMember(owner, group.id, "viewer");
 
   await expect(addMember(owner, group.id, "viewer")).rejects.toThrow("member_limit_reached");
+});
+
+it("refuses a user's fourth import only while three are in progress", async () => {
+  const { owner, group } = await createOwnedGroup(server.url);
+  const sendImport = () => sendReplacement(owner, group.id, { group, games: [] });
+  const lock = await holdGroupLock(server.databaseUrl, group.id);
+  const blockedImports = [sendImport(), sendImport(), sendImport()];
+  await lock.waitForBlockedWrites(3);
+
+  expect((await sendImport()).status).toBe(429);
+  await lock.release();
+  await Promise.all(blockedImports);
+  expect((await sendImport()).status).toBe(200);
 });
 
 describe("a group with the most games and players", () => {
