@@ -64,5 +64,9 @@ export function pickXTickIndexes(scale: XScale, labelWidth: number, chartWidth: 
     Math.floor(getFractionalIndex(chartWidth - labelWidth / 2)),
     scale.pointCount - 1,
   );
-  return range(firstIndex, lastIndex + 1, Math.ceil(labelWidth / scale.step));
+  const indexSpan = lastIndex - firstIndex;
+  const intervalCount = Math.floor(indexSpan / Math.ceil(labelWidth / scale.step));
+  if (intervalCount < 1) return [lastIndex];
+  const interval = Math.floor(indexSpan / intervalCount);
+  return range(lastIndex - intervalCount * interval, lastIndex + 1, interval);
 }

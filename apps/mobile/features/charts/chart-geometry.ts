@@ -1,5 +1,6 @@
-import { type ChartData, downsampleSeries, getStartYear, type SeriesPoint } from "@potright/domain";
+import { type ChartData, downsampleSeries, type SeriesPoint } from "@potright/domain";
 import { extent } from "d3-array";
+import { daysInYear, millisecondsInDay } from "date-fns/constants";
 import type { TFunction } from "i18next";
 
 import type { Formats } from "../../lib/formats";
@@ -44,7 +45,8 @@ function computeXTicks(
   xScale: XScale,
   { width, fontSize }: ChartSize,
 ) {
-  const isWithinOneYear = getStartYear(xValues[0] ?? "") === getStartYear(xValues.at(-1) ?? "");
+  const spanMs = Date.parse(xValues.at(-1) ?? "") - Date.parse(xValues[0] ?? "");
+  const isWithinOneYear = spanMs < daysInYear * millisecondsInDay;
   const datePattern = t(isWithinOneYear ? "standings.dayPattern" : "standings.charts.monthPattern");
   const formatLabel = (xValue = "") =>
     xUnit === "year" ? xValue : formats.formatDate(xValue, datePattern);

@@ -1,8 +1,10 @@
 import type { ChartData, Player } from "@potright/domain";
 import {
+  Button,
   Card,
   CONTENT_MAX_WIDTH,
   FIXED_CONTROL_MAX_FONT_SCALE,
+  Row,
   SCREEN_PADDING,
   Text,
 } from "@potright/ui";
@@ -20,7 +22,7 @@ import { LineChart } from "./line-chart";
 
 const AXIS_FONT_SIZE = 11;
 const MIN_CHART_HEIGHT = 200;
-const CHART_HEIGHT_RATIO = 0.34;
+const CHART_HEIGHT_RATIO = 0.36;
 
 /** Derived from the window instead of measured, so the first frame already holds the chart. */
 function useChartSize(): ChartSize {
@@ -66,6 +68,7 @@ export function InteractiveChart({ description, data, parties }: InteractiveChar
     return computeChartGeometry(t, formats, data, visibleLines, size);
   }, [t, formats, data, lines, hiddenIds, size]);
 
+  const hasHiddenLines = geometry.paths.length < lines.length;
   const toggleLine = (partyId: string) =>
     setHiddenIds((ids) =>
       ids.includes(partyId) ? ids.filter((id) => id !== partyId) : [...ids, partyId],
@@ -89,9 +92,17 @@ export function InteractiveChart({ description, data, parties }: InteractiveChar
           width={size.width}
         />
       </Card>
-      <Text color="textMuted" textAlign="center" variant="caption">
-        {t("standings.charts.hint")}
-      </Text>
+      <Row flexWrap="wrap" gap={12}>
+        <Text color="textMuted" flexBasis={160} flexGrow={1} variant="caption">
+          {t("standings.charts.hint")}
+        </Text>
+        <Button
+          isCompact
+          label={t(hasHiddenLines ? "standings.charts.showAll" : "standings.charts.hideAll")}
+          onPress={() => setHiddenIds(hasHiddenLines ? [] : parties.map(({ id }) => id))}
+          variant="neutral"
+        />
+      </Row>
     </>
   );
 }

@@ -32,7 +32,7 @@ export function NamesRow({ layout }: { layout: TableLayout }) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    // Every row and total names its players, so screen readers skip this row.
+    // Every balance and total names its player, so screen readers skip this row.
     <View
       aria-hidden
       style={[
@@ -49,8 +49,8 @@ export function NamesRow({ layout }: { layout: TableLayout }) {
           {t("standings.scoreboard.date")}
         </Text>
       </PinnedCell>
-      {layout.columns.map(({ party, widthStyle }) => (
-        <View key={party.id} style={[tableStyles.cell, styles.nameCell, widthStyle]}>
+      {layout.columns.map(({ party, width }) => (
+        <View key={party.id} style={[tableStyles.cell, styles.nameCell, { width }]}>
           <PlayerChip color={party.color} name={party.name} size={26} />
           <Text
             maxFontSizeMultiplier={TABLE_MAX_FONT_SCALE}
@@ -90,7 +90,7 @@ export function TotalsRow({ layout }: { layout: TableLayout }) {
           {t("standings.scoreboard.total")}
         </Text>
       </PinnedCell>
-      {layout.columns.map(({ party, total, widthStyle }) => (
+      {layout.columns.map(({ party, total, width }) => (
         <View
           accessible
           aria-label={t("standings.scoreboard.totalFor", {
@@ -99,7 +99,7 @@ export function TotalsRow({ layout }: { layout: TableLayout }) {
           })}
           key={party.id}
           role="group"
-          style={[tableStyles.cell, styles.totalCell, widthStyle]}
+          style={[tableStyles.cell, styles.totalCell, { width }]}
         >
           <Text
             maxFontSizeMultiplier={TABLE_MAX_FONT_SCALE}

@@ -1,19 +1,18 @@
-import { FlatList, StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { PinnedTableProps, PinnedViewProps } from "./pinned-table-props";
 
 /** The screen's header, the tab bar and the pinned rows take at least this much of the window. */
 const RESERVED_HEIGHT = 220;
 const RENDERED_VIEWPORT_COUNT = 5;
-
-// react-native-web passes these CSS values through, but React Native's types do not list them.
-const STICKY_STYLE = { position: "sticky" } as unknown as ViewStyle;
-const SCROLL_BOTH_AXES_STYLE = { overflowX: "auto", overscrollBehavior: "none" } as ViewStyle;
+/** Keeps a row that gets the keyboard focus clear of the pinned rows. */
+const SCROLL_PADDING_STYLE = { scrollPaddingBlock: "80px" };
 
 const styles = StyleSheet.create({
-  left: { ...STICKY_STYLE, left: 0 },
-  top: { ...STICKY_STYLE, top: 0, zIndex: 1 },
-  bottom: { ...STICKY_STYLE, bottom: 0, marginTop: "auto", zIndex: 1 },
+  list: { overflowX: "auto", overscrollBehavior: "none", ...SCROLL_PADDING_STYLE },
+  left: { position: "sticky", left: 0 },
+  top: { position: "sticky", top: 0, zIndex: 1 },
+  bottom: { position: "sticky", bottom: 0, marginTop: "auto", zIndex: 1 },
 });
 
 export function PinnedView({ style, children }: PinnedViewProps) {
@@ -36,7 +35,7 @@ export function PinnedTable({ layout, header, footer, rows, renderRow }: PinnedT
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.top}
       renderItem={renderRow}
-      style={SCROLL_BOTH_AXES_STYLE}
+      style={styles.list}
       windowSize={RENDERED_VIEWPORT_COUNT}
     />
   );

@@ -40,15 +40,9 @@ export const ScoreboardRow = memo(function ScoreboardRow({
     column,
     balance: balances[index] ?? null,
   }));
-  const labelParts = [
-    formats.formatDate(game.startedAt),
-    totals.hasError && t("games.warning"),
-    ...cells.map(({ column, balance }) => describeBalance(t, formats, column.party.name, balance)),
-  ];
 
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(", ")}
       // Without it, Android dims each child separately and the covered cells show through the date.
       needsOffscreenAlphaCompositing
       onPress={() => router.navigate(getGamePath(groupId, game.id))}
@@ -82,13 +76,16 @@ export const ScoreboardRow = memo(function ScoreboardRow({
       </PinnedCell>
       {cells.map(({ column, balance }) => (
         <Text
+          aria-label={describeBalance(t, formats, column.party.name, balance)}
           key={column.party.id}
           maxFontSizeMultiplier={TABLE_MAX_FONT_SCALE}
           style={[
             tableStyles.cell,
             tableStyles.amount,
-            column.widthStyle,
-            { color: colors[balance === null ? "textMuted" : getBalanceColor(balance)] },
+            {
+              color: colors[balance === null ? "textMuted" : getBalanceColor(balance)],
+              width: column.width,
+            },
           ]}
         >
           {balance === null ? t("standings.noValue") : formats.formatAmount(balance)}

@@ -17,7 +17,7 @@ import {
 } from "@potright/ui";
 import Table from "lucide-react-native/icons/table";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { memo, useCallback, useMemo } from "react";
+import { memo, useCallback, useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
@@ -27,7 +27,7 @@ import { type TabInputs, useTabInputs } from "../standings/use-tab-inputs";
 import { NamesRow, TotalsRow } from "./pinned-rows";
 import { PinnedTable } from "./pinned-table";
 import { ScoreboardRow } from "./scoreboard-row";
-import { computeTableLayout } from "./table-layout";
+import { computeTableLayouts } from "./table-layout";
 
 function ImbalanceBanner({ imbalance }: { imbalance: Cents }) {
   const { t } = useTranslation();
@@ -45,17 +45,19 @@ const Scoreboard = memo(function Scoreboard({
 }: Omit<TabInputs, "selectedYear">) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const table = useMemo(() => buildBalanceTable(players, closedGames), [players, closedGames]);
   const partyStats = useMemo(() => computePartyStats(table), [table]);
-  const layout = useMemo(() => {
-    const parties = partyStats.map(({ partyId, total }, columnIndex) => ({
+  const layouts = useMemo(() => {
+    const contents = partyStats.map(({ partyId, total }, columnIndex) => ({
       party: getParty(t, players, partyId),
       total,
       balances: getColumnBalances(table.rows, columnIndex),
     }));
-    return computeTableLayout(parties, formats, fontScale);
-  }, [t, players, table, partyStats, formats, fontScale]);
+    return computeTableLayouts(contents, formats, { width, fontScale });
+  }, [t, players, table, partyStats, formats, width, fontScale]);
+  // The columns beyond the right edge mount after the first frame.
+  const layout = useDeferredValue(true, false) ? layouts.complete : layouts.initial;
   const renderRow = useCallback(
     ({ item }: { item: BalanceRow }) => (
       <ScoreboardRow groupId={groupId} layout={layout} row={item} />

@@ -1,9 +1,10 @@
-import { type GroupStats, toCents } from "@potright/domain";
+import type { GroupStats } from "@potright/domain";
 import { CARD_RADIUS, Row, Text } from "@potright/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useFormats } from "../../lib/formats";
+import { describeEntryCount, formatNumber } from "./stats-text";
 
 function GroupFigure({ label, value, note }: { label: string; value: string; note?: string }) {
   return (
@@ -25,10 +26,8 @@ function GroupFigure({ label, value, note }: { label: string; value: string; not
 
 export function GroupStatsCard({ stats }: { stats: GroupStats }) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormats();
-  const { gameCount, entryCount, totalBet, averageGuestCount } = stats;
-  // Plain numbers follow the format of amounts: grouped, with two decimals unless whole.
-  const formatNumber = (value: number) => formatAmount(toCents(Math.round(value * 100)));
+  const formats = useFormats();
+  const { gameCount, totalBet, averageGuestCount } = stats;
   return (
     <Row
       alignItems="flex-start"
@@ -42,15 +41,13 @@ export function GroupStatsCard({ stats }: { stats: GroupStats }) {
     >
       <GroupFigure
         label={t("standings.stats.games")}
-        note={
-          gameCount === entryCount ? undefined : t("standings.inEntries", { count: entryCount })
-        }
-        value={formatNumber(gameCount)}
+        note={describeEntryCount(t, formats, stats)}
+        value={formatNumber(formats, gameCount)}
       />
-      <GroupFigure label={t("standings.stats.totalBet")} value={formatAmount(totalBet)} />
+      <GroupFigure label={t("standings.stats.totalBet")} value={formats.formatAmount(totalBet)} />
       <GroupFigure
         label={t("standings.stats.averageGuests")}
-        value={formatNumber(averageGuestCount)}
+        value={formatNumber(formats, averageGuestCount)}
       />
     </Row>
   );

@@ -1,25 +1,40 @@
-import { GUESTS_ID, type Player, type Standing } from "@potright/domain";
-import { Card, Column, PlayerChip, Row, Text } from "@potright/ui";
+import { type AmountFormat, GUESTS_ID, type Player, type Standing } from "@potright/domain";
+import { Card, type ColorName, Column, PlayerChip, Row, Text } from "@potright/ui";
 import type { TFunction } from "i18next";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { BalanceText } from "../../components/balance-text";
+import { BalanceText, getBalanceColor } from "../../components/balance-text";
 import { isolateText } from "../../lib/bidi";
 import { useFormats } from "../../lib/formats";
+import { describeAttendance, formatNumber } from "./stats-text";
 
-const DETAIL_FIGURES = ["average", "best", "worst"] as const;
+const AMOUNT_KEYS = ["average", "best", "worst"] as const;
 
-function describeCounts(t: TFunction, { gameCount, entryCount, winCount }: Standing): string[] {
-  const games = t("standings.stats.attended", { count: gameCount });
-  const attendance =
-    gameCount === entryCount
-      ? games
-      : `${games} ${t("standings.inEntries", { count: entryCount })}`;
-  return winCount === null
-    ? [attendance]
-    : [attendance, t("standings.stats.wins", { count: winCount })];
+interface Figure {
+  label: string;
+  /** Null when the figure does not apply to the party. */
+  value: { text: string; color: ColorName } | null;
+}
+
+function listFigures(t: TFunction, format: AmountFormat, standing: Standing): Figure[] {
+  const { winCount } = standing;
+  const wins: Figure = {
+    label: t("standings.stats.wins"),
+    value: winCount === null ? null : { text: formatNumber(format, winCount), color: "text" },
+  };
+  const amounts = AMOUNT_KEYS.map((key) => {
+    const amount = standing[key];
+    return {
+      label: t(`standings.stats.${key}`),
+      value:
+        amount === null
+          ? null
+          : { text: format.formatAmount(amount), color: getBalanceColor(amount) },
+    };
+  });
+  return [wins, ...amounts];
 }
 
 interface StandingCardProps {
@@ -29,17 +44,16 @@ interface StandingCardProps {
 
 export const StandingCard = memo(function StandingCard({ party, standing }: StandingCardProps) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormats();
+  const formats = useFormats();
   const { rank, total } = standing;
-  const counts = describeCounts(t, standing);
+  const attendance = describeAttendance(t, formats, standing);
+  const figures = listFigures(t, formats, standing);
   const labelParts = [
     isolateText(party.name),
     rank !== null && t("standings.stats.rank", { rank }),
-    ...counts,
-    ...(["total", ...DETAIL_FIGURES] as const).map((figure) => {
-      const amount = standing[figure];
-      return amount !== null && `${t(`standings.stats.${figure}`)} ${formatAmount(amount)}`;
-    }),
+    t("standings.stats.total", { amount: formats.formatAmount(total) }),
+    attendance,
+    ...figures.map(({ label, value }) => value && `${label} ${value.text}`),
   ];
 
   return (
@@ -56,42 +70,35 @@ export const StandingCard = memo(function StandingCard({ party, standing }: Stan
           </Text>
           <PlayerChip color={party.color} name={party.name} rank={rank} />
           <Column flex={1}>
-            <Row columnGap={8} flexWrap="wrap" justifyContent="flex-end">
-              <Text flexBasis={100} flexGrow={1} minWidth={0} variant="rowTitle">
+            <Row columnGap={8} flexWrap="wrap" justifyContent="space-between">
+              <Text maxWidth="100%" variant="rowTitle">
                 {party.name}
               </Text>
               <BalanceText balance={total} variant="figure" />
             </Row>
             <Text color="textMuted" variant="caption">
-              {counts.join(" · ")}
+              {attendance}
             </Text>
           </Column>
         </Row>
         <Row
           borderTopColor="border"
           borderTopWidth={1}
-          columnGap={12}
           flexWrap="wrap"
+          gap={8}
+          paddingLeft={4}
           paddingTop={8}
-          rowGap={4}
         >
-          {DETAIL_FIGURES.map((figure) => {
-            const amount = standing[figure];
-            return (
-              <Column alignItems="flex-end" flexGrow={1} key={figure} minWidth="28%">
-                <Text color="textMuted" variant="caption">
-                  {t(`standings.stats.${figure}`)}
-                </Text>
-                {amount === null ? (
-                  <Text color="textMuted" variant="strong">
-                    {t("standings.noValue")}
-                  </Text>
-                ) : (
-                  <BalanceText balance={amount} variant="strong" />
-                )}
-              </Column>
-            );
-          })}
+          {figures.map(({ label, value }) => (
+            <Column flexGrow={1} key={label} minWidth="21%">
+              <Text color="textMuted" variant="caption">
+                {label}
+              </Text>
+              <Text color={value?.color ?? "textMuted"} tabular variant="strong">
+                {value?.text ?? t("standings.noValue")}
+              </Text>
+            </Column>
+          ))}
         </Row>
       </Card>
     </View>
