@@ -6,6 +6,7 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useFormats } from "../../lib/formats";
+import { createInputList, type InputList } from "../../lib/input-list";
 import { createRequiredContext } from "../../lib/required-context";
 import { createStore, type Store, useStore } from "../../lib/store";
 import type { EntryDraft } from "./entry-draft";
@@ -17,6 +18,7 @@ import { computeLiveResult, type LiveResult } from "./live-result";
 interface EntryForm {
   form: UseFormReturn<EntryValues, unknown, ClosedGame>;
   players: readonly Player[];
+  gainInputs: InputList;
   liveResultStore: Store<LiveResult>;
   /** The player whose gain field had the focus last. */
   focusedPlayerStore: Store<Player | null>;
@@ -50,6 +52,7 @@ export function EntryFormProvider({ entry, draft, children }: EntryFormProviderP
   const [entryForm] = useState<EntryForm>(() => ({
     form,
     players: group.players,
+    gainInputs: createInputList(),
     liveResultStore: createStore(computeLiveResult(draft.values, formats)),
     focusedPlayerStore: createStore<Player | null>(null),
   }));

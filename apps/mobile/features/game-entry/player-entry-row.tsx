@@ -28,7 +28,7 @@ export const PlayerEntryRow = memo(function PlayerEntryRow({
   autoFocus,
 }: PlayerEntryRowProps) {
   const { t } = useTranslation();
-  const { form, focusedPlayerStore } = useEntryForm();
+  const { form, gainInputs, focusedPlayerStore } = useEntryForm();
   const focusGain = useGainFocus();
   const gain = useController({ control: form.control, name: `entries.${player.id}.gain` });
   const { field: absent } = useController({
@@ -67,6 +67,10 @@ export const PlayerEntryRow = memo(function PlayerEntryRow({
             onFocus={() => focusedPlayerStore.setState(player)}
             onNext={() => focusGain(index + 1)}
             placeholder={isPresent ? "0" : "–"}
+            ref={(input) => {
+              gain.field.ref(input);
+              gainInputs.registerInput(index, input);
+            }}
             value={isPresent ? gain.field.value : ""}
           />
         </Column>

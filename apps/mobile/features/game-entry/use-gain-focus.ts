@@ -7,12 +7,12 @@ import { useEntryForm } from "./entry-form-provider";
  * closes the keyboard when there is none.
  */
 export function useGainFocus(): (startIndex: number) => void {
-  const { form, players } = useEntryForm();
+  const { form, players, gainInputs } = useEntryForm();
   return (startIndex) => {
-    const player = players
-      .slice(startIndex)
-      .find(({ id }) => !form.getValues(`entries.${id}.absent`));
-    if (player) form.setFocus(`entries.${player.id}.gain`);
-    else Keyboard.dismiss();
+    const targetIndex = players.findIndex(
+      ({ id }, index) => index >= startIndex && !form.getValues(`entries.${id}.absent`),
+    );
+    if (targetIndex === -1) Keyboard.dismiss();
+    else gainInputs.focusInput(targetIndex);
   };
 }

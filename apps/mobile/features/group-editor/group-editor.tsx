@@ -6,6 +6,7 @@ import { useFieldArray, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "../../components/screen";
+import { createInputList } from "../../lib/input-list";
 import { getGroupPath, navigateBack } from "../../lib/navigation";
 import { useAsyncAction } from "../../lib/use-async-action";
 import { playHaptic } from "../../platform/haptics";
@@ -33,6 +34,7 @@ export function GroupEditor({ initialGroup, isNew, onSave }: GroupEditorProps) {
   const { isDirty, isValid } = form.formState;
   const playerArray = useFieldArray({ control: form.control, name: "players", keyName: "key" });
   const [hiddenPlayers, setHiddenPlayers] = useState<Player[]>([]);
+  const [nameInputs] = useState(createInputList);
   const [isSaved, setIsSaved] = useState(false);
 
   function changePlayerCount(count: number) {
@@ -69,9 +71,19 @@ export function GroupEditor({ initialGroup, isNew, onSave }: GroupEditorProps) {
   return (
     <Screen parentPath={parentPath} title={isNew ? t("groups.new") : t("groups.edit")}>
       <FormLayout footer={footer} {...edgeScroller.scrollViewProps}>
-        <GroupFields form={form} isNew={isNew} onChangePlayerCount={changePlayerCount} />
+        <GroupFields
+          form={form}
+          isNew={isNew}
+          onChangePlayerCount={changePlayerCount}
+          onNext={() => nameInputs.focusInput(0)}
+        />
         <Section title={t("groups.editor.players")}>
-          <PlayerList edgeScroller={edgeScroller} form={form} playerArray={playerArray} />
+          <PlayerList
+            edgeScroller={edgeScroller}
+            form={form}
+            nameInputs={nameInputs}
+            playerArray={playerArray}
+          />
         </Section>
       </FormLayout>
       <DiscardGuard hasUnsavedChanges={isDirty && !isSaved} />

@@ -11,10 +11,11 @@ import { type GroupFormValues, PLAYER_COUNT_RANGE } from "./group-form";
 interface GroupFieldsProps {
   form: UseFormReturn<GroupFormValues>;
   isNew: boolean;
+  onNext: () => void;
   onChangePlayerCount: (count: number) => void;
 }
 
-export function GroupFields({ form, isNew, onChangePlayerCount }: GroupFieldsProps) {
+export function GroupFields({ form, isNew, onNext, onChangePlayerCount }: GroupFieldsProps) {
   const { t } = useTranslation();
   const name = useController({ control: form.control, name: "name" });
   const playerCount = useController({ control: form.control, name: "playerCount" });
@@ -33,7 +34,7 @@ export function GroupFields({ form, isNew, onChangePlayerCount }: GroupFieldsPro
           autoCapitalize="words"
           autoFocus={isNew}
           label={t("groups.editor.name")}
-          onNext={() => form.setFocus("players.0.name")}
+          onNext={onNext}
           placeholder={t("groups.editor.namePlaceholder")}
         />
       </Field>

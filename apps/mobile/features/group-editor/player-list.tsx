@@ -2,6 +2,7 @@ import { useState } from "react";
 import type { UseFieldArrayReturn, UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import type { InputList } from "../../lib/input-list";
 import { ColorDialog } from "./color-dialog";
 import type { GroupFormValues } from "./group-form";
 import { MoveDialog } from "./move-dialog";
@@ -12,10 +13,11 @@ import type { EdgeScroller } from "./use-edge-scroller";
 interface PlayerListProps {
   form: UseFormReturn<GroupFormValues>;
   playerArray: UseFieldArrayReturn<GroupFormValues, "players", "key">;
+  nameInputs: InputList;
   edgeScroller: EdgeScroller;
 }
 
-export function PlayerList({ form, playerArray, edgeScroller }: PlayerListProps) {
+export function PlayerList({ form, playerArray, nameInputs, edgeScroller }: PlayerListProps) {
   const { t } = useTranslation();
   const { fields, move } = playerArray;
   const [dialog, setDialog] = useState<{ kind: "color" | "move"; playerId: string } | null>(null);
@@ -46,11 +48,8 @@ export function PlayerList({ form, playerArray, edgeScroller }: PlayerListProps)
             control={form.control}
             dragHandle={dragHandle}
             index={index}
-            onNext={
-              index + 1 < fields.length
-                ? () => form.setFocus(`players.${index + 1}.name`)
-                : undefined
-            }
+            isLast={index === fields.length - 1}
+            nameInputs={nameInputs}
             onPressColor={() => setDialog({ kind: "color", playerId })}
           />
         )}

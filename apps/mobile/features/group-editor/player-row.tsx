@@ -12,6 +12,7 @@ import { type Control, useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { translateFieldError } from "../../lib/error-messages";
+import type { InputList } from "../../lib/input-list";
 import { getInputProps } from "../../lib/input-props";
 import type { GroupFormValues } from "./group-form";
 
@@ -20,10 +21,18 @@ interface PlayerRowProps {
   index: number;
   dragHandle: ReactNode;
   onPressColor: () => void;
-  onNext?: () => void;
+  nameInputs: InputList;
+  isLast: boolean;
 }
 
-export function PlayerRow({ control, index, dragHandle, onPressColor, onNext }: PlayerRowProps) {
+export function PlayerRow({
+  control,
+  index,
+  dragHandle,
+  onPressColor,
+  nameInputs,
+  isLast,
+}: PlayerRowProps) {
   const { t } = useTranslation();
   const position = index + 1;
   // Changing one name can create or resolve a duplicate in any other row.
@@ -52,7 +61,8 @@ export function PlayerRow({ control, index, dragHandle, onPressColor, onNext }: 
             autoCapitalize="words"
             isInvalid={visibleError !== undefined}
             label={t("groups.editor.playerName", { position })}
-            onNext={onNext}
+            onNext={isLast ? undefined : () => nameInputs.focusInput(index + 1)}
+            ref={(input) => nameInputs.registerInput(index, input)}
             placeholder={t("groups.editor.player", { position })}
           />
         </Column>

@@ -58,7 +58,10 @@ export function SortableRow({
 
   const panGesture = Gesture.Pan()
     .minDistance(DRAG_ACTIVATION_DISTANCE)
-    .onBegin((event) => grabOffset.set(top - event.absoluteY - scrollY.get()))
+    .onBegin((event) => {
+      wasDragged.set(false);
+      grabOffset.set(top - event.absoluteY - scrollY.get());
+    })
     .onStart((event) => {
       pointerY.set(event.absoluteY);
       wasDragged.set(true);
@@ -95,8 +98,8 @@ export function SortableRow({
           aria-label={handleLabel}
           onPress={() => {
             if (!wasDragged.get()) onPressHandle();
+            wasDragged.set(false);
           }}
-          onPressIn={() => wasDragged.set(false)}
           style={{
             alignItems: "center",
             height: MIN_TOUCH_SIZE,
