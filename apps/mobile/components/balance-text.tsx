@@ -16,7 +16,13 @@ interface BalanceTextProps {
 export function BalanceText({ balance, variant }: BalanceTextProps) {
   const { formatAmount } = useFormats();
   return (
-    <Text color={getBalanceColor(balance)} flexShrink={0} tabular variant={variant}>
+    <Text
+      color={getBalanceColor(balance)}
+      flexShrink={0}
+      tabular
+      variant={variant}
+      whiteSpace="nowrap"
+    >
       {formatAmount(balance)}
     </Text>
   );

@@ -30,3 +30,4 @@ export type { ColorName, Tone } from "./theme/colors";
 export { FONT_ASSETS, FONT_FAMILIES } from "./theme/fonts";
 export * from "./theme/metrics";
 export { UiProvider, useColors } from "./theme/ui-provider";
+export { FieldGrid, GridField } from "./layout/field-grid";

@@ -1,17 +1,18 @@
-import { Button, FormLayout, Notice, Row } from "@potright/ui";
+import { Button, FieldGrid, FormLayout, Notice } from "@potright/ui";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "../../components/screen";
 import { getGroupPath } from "../../lib/navigation";
+import { DurationField, DurationQuestion, needsDurationCheck } from "./duration-field";
 import { EntryFooter } from "./entry-footer";
 import { EntryFormProvider, useEntryForm } from "./entry-form-provider";
 import { EntryLoader, type LoadedEntry } from "./entry-loader";
 import { PlayerEntries } from "./player-entries";
 import { SaveGameButton } from "./save-game-button";
-import { needsDurationCheck, ScheduleFields } from "./schedule-fields";
 import { BetField, CountField } from "./stake-fields";
+import { StartTimeFields } from "./start-time-fields";
 import { useGainFocus } from "./use-gain-focus";
 
 const TITLE_KEYS = {
@@ -33,12 +34,14 @@ function EntryFields({ autoFocus }: { autoFocus: boolean }) {
   );
   return (
     <>
-      <ScheduleFields />
-      <Row alignItems="flex-start" flexWrap="wrap" gap={8} marginTop={-4}>
+      <DurationQuestion />
+      <FieldGrid>
+        <StartTimeFields />
+        <DurationField />
         <BetField autoFocus={autoFocus && isBetMissing} onNext={() => focusGain(0)} />
         <CountField name="guestCount" />
         <CountField name="gamesPlayed" />
-      </Row>
+      </FieldGrid>
       <PlayerEntries
         autoFocusPlayerId={autoFocus && !isBetMissing ? firstBlankPlayer?.id : undefined}
       />

@@ -1,5 +1,5 @@
 import type { Player } from "@potright/domain";
-import { Column, FieldError, NumberInput, Row, Text, Toggle } from "@potright/ui";
+import { Column, FieldError, NumberInput, Toggle } from "@potright/ui";
 import { memo } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -8,6 +8,7 @@ import { BalanceText } from "../../components/balance-text";
 import { translateFieldError } from "../../lib/error-messages";
 import { getInputProps } from "../../lib/input-props";
 import { useEntryForm, useLiveResult } from "./entry-form-provider";
+import { NameAndControls } from "./name-and-controls";
 import { RankedChip } from "./ranked-chip";
 import { RebuyRow } from "./rebuy-row";
 import { useGainFocus } from "./use-gain-focus";
@@ -44,14 +45,12 @@ export const PlayerEntryRow = memo(function PlayerEntryRow({
 
   return (
     <Column borderTopColor="border" borderTopWidth={1} gap={4} paddingVertical={6}>
-      <Row gap={8}>
-        <RankedChip hasGain={hasGain} player={player} />
-        <Column flex={1}>
-          <Text color={isPresent ? "text" : "textMuted"} variant="strong">
-            {player.name}
-          </Text>
-          {balance !== undefined && <BalanceText balance={balance} variant="label" />}
-        </Column>
+      <NameAndControls
+        chip={<RankedChip hasGain={hasGain} player={player} />}
+        detail={balance !== undefined && <BalanceText balance={balance} variant="label" />}
+        isMuted={!isPresent}
+        name={player.name}
+      >
         <Toggle
           label={t("entry.playerAbsent", { name: player.name })}
           onChange={absent.onChange}
@@ -74,15 +73,9 @@ export const PlayerEntryRow = memo(function PlayerEntryRow({
             value={isPresent ? gain.field.value : ""}
           />
         </Column>
-      </Row>
+      </NameAndControls>
       <FieldError message={translateFieldError(t, error)} textAlign="right" />
-      {hasRebuys && isPresent && (
-        <RebuyRow party={player}>
-          <Text aria-hidden color="textMuted" flex={1} textAlign="right" variant="label">
-            {t("entry.rebuy")}
-          </Text>
-        </RebuyRow>
-      )}
+      {hasRebuys && isPresent && <RebuyRow party={player} />}
     </Column>
   );
 });

@@ -1,6 +1,5 @@
 import { GUESTS_ID, LIMITS, type Player, toCents } from "@potright/domain";
 import { Column, FieldError, PlayerChip, Row, Stepper, Text } from "@potright/ui";
-import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -10,9 +9,10 @@ import { getInputProps } from "../../lib/input-props";
 import { getGuestsParty } from "../../lib/parties";
 import { playHaptic } from "../../platform/haptics";
 import { useEntryForm, useLiveResult } from "./entry-form-provider";
+import { NameAndControls } from "./name-and-controls";
 
-/** A stepper that adds or removes one bet. `children` is shown before it. */
-export function RebuyRow({ party, children }: { party: Player; children: ReactNode }) {
+/** A stepper that adds or removes one bet. Without `name` it is a second line of the player's row. */
+export function RebuyRow({ party, name }: { party: Player; name?: string }) {
   const { t } = useTranslation();
   const { formatAmountInput, parseAmountInput } = useFormats();
   const controller = useController({
@@ -30,36 +30,40 @@ export function RebuyRow({ party, children }: { party: Player; children: ReactNo
     controller.field.onChange(newRebuy > 0 ? formatAmountInput(toCents(newRebuy)) : "");
   }
 
-  return (
-    <Column gap={4}>
-      <Row gap={8}>
-        {children}
-        <Column width={172}>
-          <Stepper
-            {...getInputProps(controller)}
-            canDecrease={canStep && rebuy > 0}
-            canIncrease={canStep && rebuy + bet <= LIMITS.maxAmountCents}
-            decreaseLabel={t("entry.removeRebuy", { name: party.name })}
-            increaseLabel={t("entry.addRebuy", { name: party.name })}
-            label={t("entry.rebuyFor", { name: party.name })}
-            onStep={stepRebuy}
-            placeholder="0"
-          />
-        </Column>
-      </Row>
-      <FieldError message={translateFieldError(t, controller.fieldState.error)} textAlign="right" />
+  const stepper = (
+    <Column width={152}>
+      <Stepper
+        {...getInputProps(controller)}
+        canDecrease={canStep && rebuy > 0}
+        canIncrease={canStep && rebuy + bet <= LIMITS.maxAmountCents}
+        decreaseLabel={t("entry.removeRebuy", { name: party.name })}
+        increaseLabel={t("entry.addRebuy", { name: party.name })}
+        label={t("entry.rebuyFor", { name: party.name })}
+        onStep={stepRebuy}
+        placeholder="0"
+      />
     </Column>
   );
-}
 
-export function NamedRebuyRow({ party, label = party.name }: { party: Player; label?: string }) {
   return (
-    <RebuyRow party={party}>
-      <PlayerChip color={party.color} name={party.name} rank={null} />
-      <Text flex={1} variant="strong">
-        {label}
-      </Text>
-    </RebuyRow>
+    <Column gap={4}>
+      {name ? (
+        <NameAndControls
+          chip={<PlayerChip color={party.color} name={party.name} rank={null} />}
+          name={name}
+        >
+          {stepper}
+        </NameAndControls>
+      ) : (
+        <Row gap={8} justifyContent="flex-end">
+          <Text aria-hidden color="textMuted" variant="label">
+            {t("entry.rebuy")}
+          </Text>
+          {stepper}
+        </Row>
+      )}
+      <FieldError message={translateFieldError(t, controller.fieldState.error)} textAlign="right" />
+    </Column>
   );
 }
 
@@ -67,7 +71,5 @@ export function NamedRebuyRow({ party, label = party.name }: { party: Player; la
 export function GuestRebuyRow() {
   const { t } = useTranslation();
   const hasGuests = useLiveResult(({ amounts }) => amounts.guestCount > 0);
-  return hasGuests ? (
-    <NamedRebuyRow label={t("entry.guestRebuy")} party={getGuestsParty(t)} />
-  ) : null;
+  return hasGuests ? <RebuyRow name={t("entry.guestRebuy")} party={getGuestsParty(t)} /> : null;
 }

@@ -1,4 +1,4 @@
-import { Button, Column, FooterBar, FormLayout, Row, Text } from "@potright/ui";
+import { Button, Column, FieldGrid, FooterBar, FormLayout, Text } from "@potright/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,7 +6,7 @@ import { Screen } from "../../components/screen";
 import { getGroupPath, navigateBack } from "../../lib/navigation";
 import { EntryFormProvider, useLiveResult } from "./entry-form-provider";
 import { EntryLoader, type LoadedEntry } from "./entry-loader";
-import { GuestRebuyRow, NamedRebuyRow } from "./rebuy-row";
+import { GuestRebuyRow, RebuyRow } from "./rebuy-row";
 import { BetField, CountField } from "./stake-fields";
 
 function RebuyHint() {
@@ -36,14 +36,14 @@ function RebuyForm({ entry }: { entry: LoadedEntry }) {
     <Screen parentPath={groupPath} title={t("entry.noteRebuy")}>
       <EntryFormProvider draft={draft} entry={entry}>
         <FormLayout footer={footer}>
-          <Row alignItems="flex-start" flexWrap="wrap" gap={8}>
+          <FieldGrid>
             <BetField />
             <CountField name="guestCount" />
-          </Row>
+          </FieldGrid>
           <RebuyHint />
           <Column gap={8}>
             {entry.group.players.map((player) => (
-              <NamedRebuyRow key={player.id} party={player} />
+              <RebuyRow key={player.id} name={player.name} party={player} />
             ))}
             <GuestRebuyRow />
           </Column>

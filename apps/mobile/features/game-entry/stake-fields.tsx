@@ -1,4 +1,4 @@
-import { Column, Field, NumberInput } from "@potright/ui";
+import { GridField, NumberInput } from "@potright/ui";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -18,11 +18,9 @@ export function CountField({ name }: { name: keyof typeof COUNT_FIELDS }) {
   const controller = useController({ control: useEntryForm().form.control, name });
   const { labelKey, range } = COUNT_FIELDS[name];
   return (
-    <Column flexBasis={114} flexGrow={1}>
-      <Field error={translateFieldError(t, controller.fieldState.error)} label={t(labelKey)}>
-        <CountStepper {...getInputProps(controller)} label={t(labelKey)} range={range} />
-      </Field>
-    </Column>
+    <GridField error={translateFieldError(t, controller.fieldState.error)} label={t(labelKey)}>
+      <CountStepper {...getInputProps(controller)} label={t(labelKey)} range={range} />
+    </GridField>
   );
 }
 
@@ -30,16 +28,14 @@ export function BetField({ autoFocus, onNext }: { autoFocus?: boolean; onNext?: 
   const { t } = useTranslation();
   const controller = useController({ control: useEntryForm().form.control, name: "betPerPlayer" });
   return (
-    <Column flexBasis={100} flexGrow={1}>
-      <Field error={translateFieldError(t, controller.fieldState.error)} label={t("entry.bet")}>
-        <NumberInput
-          {...getInputProps(controller)}
-          autoFocus={autoFocus}
-          label={t("entry.bet")}
-          onNext={onNext}
-          placeholder="0"
-        />
-      </Field>
-    </Column>
+    <GridField error={translateFieldError(t, controller.fieldState.error)} label={t("entry.bet")}>
+      <NumberInput
+        {...getInputProps(controller)}
+        autoFocus={autoFocus}
+        label={t("entry.bet")}
+        onNext={onNext}
+        placeholder="0"
+      />
+    </GridField>
   );
 }

@@ -51,7 +51,7 @@ function PotNotice({ game, onEdit }: { game: ClosedGame; onEdit?: () => void }) 
         )
       }
       icon={TriangleAlert}
-      message={`${pot}\n${t(totals.remainder < 0 ? "games.result.gainsTooHigh" : "games.result.gainsTooLow")}`}
+      message={`${pot}. ${t(totals.remainder < 0 ? "games.result.gainsTooHigh" : "games.result.gainsTooLow")}`}
       title={describeDiscrepancy(t, formats, totals)}
       tone="warning"
     />

@@ -27,7 +27,7 @@ export function MemberCard({ groupId, member }: { groupId: string; member: Membe
   return (
     <Card paddingRight={4} paddingVertical={10}>
       <Row columnGap={8} flexWrap="wrap">
-        <Column flexBasis={140} flexGrow={1}>
+        <Column flexBasis={90} flexGrow={1}>
           <Text variant="rowTitle">{name}</Text>
           <Text color="textMuted" variant="caption">
             {t("sharing.joined", {

@@ -20,7 +20,7 @@ export function FieldError({
   );
 }
 
-interface FieldProps {
+export interface FieldProps {
   label: string;
   error?: string;
   children: ReactNode;

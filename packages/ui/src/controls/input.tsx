@@ -66,8 +66,9 @@ export function Input({
             minWidth: 0,
             outlineStyle: "solid",
             outlineWidth: 0,
-            paddingHorizontal: leading ? 0 : 12,
           },
+          // The text may extend over the empty margins of the buttons beside it.
+          leading ? { marginHorizontal: -10, paddingHorizontal: 0 } : { paddingHorizontal: 12 },
           props.value === "" && { fontFamily: FONT_FAMILIES.body },
           style,
         ]}

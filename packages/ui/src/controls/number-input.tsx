@@ -6,7 +6,7 @@ import { IconButton } from "./icon-button";
 import { Input, type InputProps } from "./input";
 
 const IS_WEB = Platform.OS === "web";
-const FULL_SIZE_MAX_LENGTH = 7;
+const FULL_SIZE_MAX_LENGTH = 6;
 
 /** Opens the decimal pad, selects its content on focus, and shrinks a long number to fit. */
 export function NumberInput({ leading, onFocus, ...props }: InputProps) {
@@ -23,7 +23,7 @@ export function NumberInput({ leading, onFocus, ...props }: InputProps) {
       selectTextOnFocus={!IS_WEB}
       style={[
         { fontSize: 17, fontVariant: ["tabular-nums"], textAlign: leading ? "center" : "right" },
-        isLong && { fontSize: 13, paddingLeft: 0 },
+        isLong && { fontSize: 12, paddingHorizontal: leading ? 0 : 4 },
       ]}
       {...props}
     />

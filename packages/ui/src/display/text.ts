@@ -5,6 +5,9 @@ export const Text = styled(TamaguiText, {
   fontFamily: "body",
   fontSize: 15,
   lineHeight: 1.4,
+  // Lets a browser break a long word instead of overflowing, as phones do.
+  maxWidth: "100%",
+  minWidth: 0,
   // Keeps a right-to-left name next to its chip.
   textAlign: "left",
   variants: {

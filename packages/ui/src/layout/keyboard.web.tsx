@@ -20,6 +20,7 @@ export function FormLayout({ children, footer, scrollRef, onScroll }: FormLayout
         ref={scrollRef}
         contentContainerStyle={SCROLL_CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
+        onFocus={revealFocusedField}
         onLayout={revealFocusedField}
         onScroll={onScroll}
         scrollEventThrottle={16}

@@ -48,9 +48,11 @@ export function DateTimeInput({
         aria-label={label}
         aria-valuetext={displayValue}
         onPress={openPicker}
-        style={[boxStyle, { justifyContent: "center", paddingHorizontal: 12 }]}
+        style={[boxStyle, { justifyContent: "center", paddingHorizontal: 10 }]}
       >
-        <Text variant="strong">{displayValue}</Text>
+        <Text adjustsFontSizeToFit numberOfLines={1} variant="strong">
+          {displayValue}
+        </Text>
       </Touchable>
       {isIosPickerOpen && (
         <Dialog onClose={() => setIsIosPickerOpen(false)} title={label}>

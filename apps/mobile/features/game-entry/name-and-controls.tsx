@@ -1,0 +1,40 @@
+import { Column, Row, Text } from "@potright/ui";
+import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+
+const CHIP_AND_GAP_WIDTH = 48;
+const AVERAGE_CHARACTER_WIDTH = 9;
+
+interface NameAndControlsProps {
+  chip: ReactNode;
+  name: string;
+  isMuted?: boolean;
+  /** Shown under the name. */
+  detail?: ReactNode;
+  children: ReactNode;
+}
+
+/** Puts the controls beside the name, or under it when the name would not fit on two lines. */
+export function NameAndControls({ chip, name, isMuted, detail, children }: NameAndControlsProps) {
+  const { fontScale } = useWindowDimensions();
+  const lineLength = Math.max(name.length / 2, ...name.split(" ").map((word) => word.length));
+  return (
+    <Row columnGap={8} flexWrap="wrap" justifyContent="flex-end" rowGap={2}>
+      <Row
+        flexBasis={CHIP_AND_GAP_WIDTH + lineLength * AVERAGE_CHARACTER_WIDTH * fontScale}
+        flexGrow={1}
+        gap={8}
+        maxWidth="100%"
+      >
+        {chip}
+        <Column flex={1}>
+          <Text color={isMuted ? "textMuted" : "text"} variant="strong">
+            {name}
+          </Text>
+          {detail}
+        </Column>
+      </Row>
+      <Row gap={8}>{children}</Row>
+    </Row>
+  );
+}

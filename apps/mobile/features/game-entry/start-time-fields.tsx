@@ -1,0 +1,40 @@
+import { DateTimeInput, GridField } from "@potright/ui";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { translateFieldError } from "../../lib/error-messages";
+import { useFormats } from "../../lib/formats";
+import { useEntryForm } from "./entry-form-provider";
+
+export function StartTimeFields() {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormats();
+  const { control } = useEntryForm().form;
+  const { field: date, fieldState } = useController({ control, name: "date" });
+  const { field: time } = useController({ control, name: "time", rules: { deps: "date" } });
+  const pickerProps = { doneLabel: t("common.done"), isInvalid: fieldState.invalid };
+  return (
+    <>
+      <GridField error={translateFieldError(t, fieldState.error)} label={t("entry.date")}>
+        <DateTimeInput
+          {...pickerProps}
+          formatValue={(isoTime) => formatDate(isoTime, t("common.shortDatePattern"))}
+          label={t("entry.date")}
+          mode="date"
+          onChange={date.onChange}
+          value={date.value}
+        />
+      </GridField>
+      <GridField label={t("entry.time")}>
+        <DateTimeInput
+          {...pickerProps}
+          formatValue={formatTime}
+          label={t("entry.time")}
+          mode="time"
+          onChange={time.onChange}
+          value={time.value}
+        />
+      </GridField>
+    </>
+  );
+}
