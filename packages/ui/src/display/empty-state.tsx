@@ -27,7 +27,7 @@ export function EmptyState({ icon, title, description, action }: EmptyStateProps
       <Text aria-level={2} role="heading" textAlign="center" variant="heading">
         {title}
       </Text>
-      <Text color="textMuted" marginBottom={12} maxWidth={320} textAlign="center">
+      <Text color="textMuted" marginBottom={12} maxWidth={320} textAlign="center" width="100%">
         {description}
       </Text>
       {action}
