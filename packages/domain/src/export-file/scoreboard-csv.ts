@@ -1,10 +1,9 @@
 import Papa from "papaparse";
 
 import type { ClosedGame } from "../game/game";
-import { sortNewestFirst } from "../game/game-history";
-import { computeBalance, computeGameTotals } from "../game/game-result";
 import { getWallClock } from "../game/start-time";
 import type { Player } from "../group/group";
+import { type BalanceRow, type BalanceTable, buildBalanceTable } from "../standings/balance-table";
 import { toDecimal } from "./file-schema";
 import { isReportDue, type ReportProgress } from "./progress";
 
@@ -25,32 +24,29 @@ export interface CsvOptions {
 interface AmountColumn {
   label: string;
   /** In cents. Null is an empty cell. */
-  getAmount: (game: ClosedGame) => number | null;
+  getAmount: (row: BalanceRow) => number | null;
 }
 
-function createPlayerColumn({ id, name }: Player): AmountColumn {
-  return {
-    label: name.replace(DELIMITER_BEFORE_FORMULA, (delimiter) => `${delimiter}'`),
-    getAmount: (game) => {
-      const entry = game.entries.find(({ playerId }) => playerId === id);
-      return entry && !entry.absent ? computeBalance(game, entry) : null;
-    },
-  };
-}
-
-function createGameColumns(labels: CsvOptions["labels"]): AmountColumn[] {
-  return [
-    { label: labels.guests, getAmount: (game) => computeGameTotals(game).guestBalance },
-    { label: labels.pot, getAmount: (game) => computeGameTotals(game).pot },
-    { label: labels.rebuys, getAmount: (game) => computeGameTotals(game).rebuyTotal || null },
+function listColumns(
+  players: readonly Player[],
+  table: BalanceTable,
+  labels: CsvOptions["labels"],
+): AmountColumn[] {
+  const partyColumns = table.partyIds.map((_partyId, index): AmountColumn => ({
+    label: players[index]?.name ?? labels.guests,
+    getAmount: ({ balances }) => balances[index] ?? null,
+  }));
+  const gameColumns: AmountColumn[] = [
+    { label: labels.pot, getAmount: ({ totals }) => totals.pot },
+    { label: labels.rebuys, getAmount: ({ totals }) => totals.rebuyTotal || null },
     {
       label: labels.offBy,
-      getAmount: (game) => {
-        const { hasError, remainder } = computeGameTotals(game);
-        return hasError ? 0 - remainder : null;
-      },
+      getAmount: ({ totals }) => (totals.hasError ? 0 - totals.remainder : null),
     },
   ];
+  const hasAmounts = ({ getAmount }: AmountColumn) =>
+    table.rows.some((row) => getAmount(row) !== null);
+  return [...partyColumns, ...gameColumns.filter(hasAmounts)];
 }
 
 function formatCell(cents: number | null, decimalMark: string): string {
@@ -60,7 +56,7 @@ function formatCell(cents: number | null, decimalMark: string): string {
     .replace(".", decimalMark);
 }
 
-/** Resolves to a row of balances per game, oldest first, and a row of totals. */
+/** Resolves to a row per game, oldest first, and a row of totals. `closedGames` is newest first. */
 export async function writeScoreboardCsv(
   { players, closedGames }: { players: readonly Player[]; closedGames: readonly ClosedGame[] },
   { labels, locale }: CsvOptions,
@@ -72,24 +68,25 @@ export async function writeScoreboardCsv(
     decimalMark === "," || SEMICOLON_REGION_CODES.includes(locale.regionCode ?? "");
   const delimiter = usesSemicolon ? ";" : ",";
 
-  const nonEmptyGameColumns = createGameColumns(labels).filter(({ getAmount }) =>
-    closedGames.some((game) => getAmount(game) !== null),
-  );
-  const columns = [...players.map(createPlayerColumn), ...nonEmptyGameColumns];
+  const table = buildBalanceTable(players, closedGames);
+  const columns = listColumns(players, table, labels);
 
   const rows: string[][] = [];
   let totals = columns.map(() => 0);
-  for (const [index, game] of sortNewestFirst(closedGames).reverse().entries()) {
+  for (const [index, row] of [...table.rows].reverse().entries()) {
     if (isReportDue(index)) await reportProgress?.(index / closedGames.length);
-    const amounts = columns.map(({ getAmount }) => getAmount(game));
+    const amounts = columns.map(({ getAmount }) => getAmount(row));
     totals = totals.map((total, columnIndex) => total + (amounts[columnIndex] ?? 0));
-    const date = getWallClock(game.startedAt).replace("T", " ");
+    const date = getWallClock(row.game.startedAt).replace("T", " ");
     rows.push([date, ...amounts.map((amount) => formatCell(amount, decimalMark))]);
   }
   rows.push([labels.total, ...totals.map((total) => formatCell(total, decimalMark))]);
 
   // Only the header holds user input. Escaping the other rows would turn "-5" into text.
-  const header = [labels.date, ...columns.map(({ label }) => label)];
+  const header = [
+    labels.date,
+    ...columns.map(({ label }) => label.replace(DELIMITER_BEFORE_FORMULA, (match) => `${match}'`)),
+  ];
   const headerText = Papa.unparse([header], { delimiter, escapeFormulae: NON_TEXT_NAME });
   return `${BYTE_ORDER_MARK}${headerText}\r\n${Papa.unparse(rows, { delimiter })}\r\n`;
 }
