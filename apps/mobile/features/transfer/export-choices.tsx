@@ -28,7 +28,7 @@ export function ExportChoices({ onClose }: { onClose: () => void }) {
   const [locale] = useLocales();
   const mountedRef = useMountedRef();
   const [fraction, setFraction] = useState(0);
-  const [downloadedName, setDownloadedName] = useState<string>();
+  const [lastExport, setLastExport] = useState<{ name: string; isDownloaded: boolean }>();
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function createFileText(extension: FileExtension): Promise<string> {
@@ -40,13 +40,14 @@ export function ExportChoices({ onClose }: { onClose: () => void }) {
 
   const [exportGroup, isExporting] = useAsyncAction(
     async (extension: FileExtension) => {
-      setDownloadedName(undefined);
+      setLastExport(undefined);
       setErrorMessage(undefined);
       const text = await createFileText(extension);
       if (!mountedRef.current) return;
       setFraction(1);
       const name = createExportFileName(group.name, format(new Date(), "yyyy-MM-dd"), extension);
-      if ((await shareFile({ name, extension, text })) === "downloaded") setDownloadedName(name);
+      const delivery = await shareFile({ name, extension, text });
+      setLastExport({ name, isDownloaded: delivery === "downloaded" });
     },
     { fallbackMessage: t("transfer.export.failed"), onError: setErrorMessage },
   );
@@ -65,18 +66,22 @@ export function ExportChoices({ onClose }: { onClose: () => void }) {
           />
         ))}
       </Column>
-      {downloadedName && (
+      {lastExport?.isDownloaded && (
         <Column role="status">
           <Notice
             icon={CircleCheck}
-            message={downloadedName}
+            message={lastExport.name}
             title={t("transfer.export.downloaded")}
             tone="positive"
           />
         </Column>
       )}
       <FieldError message={errorMessage} />
-      <Button label={t("common.done")} onPress={onClose} variant="neutral" />
+      <Button
+        label={t(lastExport ? "common.done" : "common.cancel")}
+        onPress={onClose}
+        variant="neutral"
+      />
     </>
   );
 }

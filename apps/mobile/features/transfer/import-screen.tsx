@@ -23,10 +23,10 @@ import { describeProblem } from "./problem-text";
 import { useFileCheck } from "./use-file-check";
 import { useFilePicker } from "./use-file-picker";
 
-function ChooseFileButton({ label }: { label: string }) {
+function ChooseFileButton({ label, variant }: { label: string; variant?: "neutral" }) {
   const [selection, setSelection] = useImportSelection();
   const openPicker = useFilePicker((file) => setSelection({ ...selection, file }));
-  return <Button label={label} onPress={openPicker} />;
+  return <Button label={label} onPress={openPicker} variant={variant} />;
 }
 
 function FileRefusal({ title, description }: { title: string; description: string }) {
@@ -82,6 +82,7 @@ function FileReview({ file }: { file: PickedFile }) {
         <>
           <ScrollColumn>
             <FileSummary content={check.content} fileName={file.name} />
+            <ChooseFileButton label={t("transfer.import.chooseAnother")} variant="neutral" />
           </ScrollColumn>
           <ImportFooter content={check.content} />
         </>
