@@ -47,6 +47,23 @@ test("phones with rights resend the games that a restored server lacks, without 
   });
 });
 
+test("a phone resends more games than its storage can queue at once", async () => {
+  const { server, signInPhone } = createScenario();
+  server.seedGroup("owner", buildGroupImport(0));
+  const phone = await signInPhone("owner");
+  const restoreBackup = createBackup(server);
+  await Promise.all(Array.from({ length: 10 }, () => saveResult(phone)));
+  await advanceTime();
+  phone.storage.setQuota(phone.storage.getUsedLength() + 6000);
+
+  restoreBackup();
+  await phone.engine.refreshGroups();
+  await advanceTime();
+
+  const newPhone = await signInPhone("owner");
+  expect(newPhone.group.closedGames).toHaveLength(10);
+});
+
 test("a game that was deleted after the backup is deleted again", async () => {
   const { server, owner, editor } = await createSharedGroup();
   const { id } = await saveResult(owner);

@@ -1,7 +1,5 @@
 import type { KeyValueStorage } from "@potright/client";
 
-export type MemoryStorage = ReturnType<typeof createMemoryStorage>;
-
 /** AsyncStorage with a quota on the total length of its values, as in localStorage. */
 export function createMemoryStorage(initialValues: Record<string, string> = {}) {
   const values = new Map(Object.entries(initialValues));

@@ -1,7 +1,7 @@
 import { canManageGroup, type GroupPull } from "@potright/domain";
 
 import { getRefusalCode, isNoAccessCode, type NoAccessCode } from "../backend/backend-error";
-import { planBackupRecovery } from "../ledger/backup-recovery";
+import { findRecoveredEntries, planBackupRecovery } from "../ledger/backup-recovery";
 import { applyPull, type ConfirmedGroup } from "../ledger/confirmed-group";
 import type { OutboxEntry } from "../ledger/outbox-entry";
 import { coalesceCalls, ignoreError } from "../utils/tasks";
@@ -81,14 +81,19 @@ export function createGroupPuller(context: EngineContext, scheduleResync: () => 
     resendEntries(entries.filter(({ writeId }) => !acceptedIds.has(writeId)));
   }
 
+  /** Rejects when storage is full. The next pull frees what has been sent since, and continues. */
+  async function queueMissingGames(cached: ConfirmedGroup, fullPull: GroupPull) {
+    for (const entry of findRecoveredEntries(cached, fullPull, outbox.getEntries())) {
+      await outbox.removeEntry(entry);
+    }
+    const writes = planBackupRecovery(cached, fullPull, outbox.getEntries(), context.createId);
+    await outbox.addRecoveryWrites(writes);
+  }
+
   async function handlePull(pull: GroupPull, acknowledged: readonly OutboxEntry[]) {
     const cached = cache.getGroup(pull.group.id);
     if (!cached && !pull.isFull) return; // The group was removed while the request was in flight.
-    if (cached && pull.isFull) {
-      await outbox.addRecoveryWrites(
-        planBackupRecovery(cached, pull, outbox.getEntries(), context.createId),
-      );
-    }
+    if (cached && pull.isFull) await queueMissingGames(cached, pull);
     const overlay = snapshots.getOverlay(pull.group.id);
     const group = applyPull(cached, pull, (gameId) => overlay?.findVisibleRecord(gameId));
     const acceptedIds = new Set(pull.acceptedWriteIds);

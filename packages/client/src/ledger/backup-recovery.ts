@@ -8,7 +8,7 @@ import {
 
 import type { ConfirmedGroup } from "./confirmed-group";
 import type { OutboxEntry, QueuedWrite } from "./outbox-entry";
-import { listRecords } from "./record-chunks";
+import { findRecord, listRecords } from "./record-chunks";
 
 function listVersions(records: readonly GameRecord[]) {
   return records.flatMap((record) => [record, ...record.overwritten]);
@@ -54,4 +54,18 @@ export function planBackupRecovery(
       updatedAt,
       game,
     }));
+}
+
+/** Returns the entries whose game both the server and `cached` already have. */
+export function findRecoveredEntries(
+  cached: ConfirmedGroup,
+  fullPull: GroupPull,
+  outboxEntries: readonly OutboxEntry[],
+): OutboxEntry[] {
+  const acceptedIds = new Set(fullPull.acceptedWriteIds);
+  return outboxEntries.filter((entry) => {
+    if (entry.type !== "writeGame" || !acceptedIds.has(entry.writeId)) return false;
+    const record = findRecord(cached.chunks, entry.game.id);
+    return record?.updatedAt === entry.updatedAt && isSameGameContent(record.game, entry.game);
+  });
 }
