@@ -50,7 +50,7 @@ export function FileSummary({ content, fileName }: { content: GroupImport; fileN
           {group.players.map(({ id, name, color }) => (
             <Row gap={10} key={id}>
               <PlayerChip color={color} name={name} size={28} />
-              <Text flex={1} minWidth={0} variant="strong">
+              <Text flex={1} variant="strong">
                 {name}
               </Text>
             </Row>
