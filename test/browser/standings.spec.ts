@@ -119,6 +119,14 @@ test.describe("scoreboard", () => {
     await expect(page.getByLabel(/^Total for Maya/)).not.toBeInViewport();
   });
 
+  test("few players fill the width", async ({ page, server }) => {
+    await openImportedGroup(page, server);
+    await openTab(page, "Scoreboard");
+    const { x, width } = await page.getByLabel("Total for Dee: 0").boundingBox();
+    const rowEndPadding = 10;
+    expect(x + width).toBeCloseTo(page.viewportSize().width - rowEndPadding, 0);
+  });
+
   test("the largest amounts stay on one line", async ({ page, server }) => {
     const game = buildClosedGame(GROUP, {
       betPerPlayer: 999_999_999,

@@ -38,6 +38,8 @@ export function PinnedTable({ layout, header, footer, rows, renderRow }: PinnedT
         scrollEventThrottle={1}
         // iOS scrolls to the top on a status bar tap only if exactly one scroll view asks for it.
         scrollsToTop={false}
+        // PinnedView needs the offset to start at the left edge, also on a right-to-left device.
+        style={{ direction: "ltr" }}
       >
         <View style={{ flex: 1 }}>
           {header}
