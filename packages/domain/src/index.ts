@@ -18,6 +18,7 @@ export * from "./group/player-colors";
 export * from "./group/rights";
 export * from "./group/share-code";
 export * from "./id";
+export * from "./json-structure";
 export * from "./limits";
 export * from "./money/amount-format";
 export * from "./money/cents";

@@ -1,8 +1,8 @@
+import { findJsonStructureError } from "@potright/domain";
 import type { Context, Env, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 
 import { RefusalError } from "../refusal-error";
-import { checkJsonStructure } from "./json-structure";
 
 const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
 const JSON_CONTENT_TYPE = /^application\/json\s*(?:;|$)/i;
@@ -31,7 +31,9 @@ export function requireJsonBody(maxBytes = DEFAULT_MAX_BODY_BYTES): MiddlewareHa
       // Any other error means that the client stopped sending the body.
       throw error instanceof RefusalError ? error : new RefusalError("invalid_request");
     });
-    checkJsonStructure(text);
+    const structureError = findJsonStructureError(text);
+    if (structureError === "tooDeep") throw new RefusalError("invalid_request");
+    if (structureError === "tooManyValues") refuseOversizedBody();
     await next();
   };
 }

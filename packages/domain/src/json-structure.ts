@@ -1,10 +1,9 @@
-import { LIMITS } from "@potright/domain";
+import { LIMITS } from "./limits";
 
-import { RefusalError } from "../refusal-error";
-
+/** An export file has 5 levels. The rest is room for extra keys. */
 const MAX_DEPTH = 16;
 const MAX_ITEMS_PER_CONTAINER = 2 * LIMITS.gamesPerGroup;
-/** The largest valid import has about 1.1 million. */
+/** The largest export file has about 1.8 million. */
 const MAX_VALUE_COUNT = 2_000_000;
 
 function findClosingQuote(text: string, openingIndex: number): number {
@@ -14,10 +13,10 @@ function findClosingQuote(text: string, openingIndex: number): number {
 }
 
 /**
- * Refuses JSON `text` that is too deep or has too many values, without parsing it. A body within
+ * Checks the depth and the value count of JSON `text` without parsing it. A text within
  * the size limit could otherwise expand to gigabytes of objects. Syntax is left to the parser.
  */
-export function checkJsonStructure(text: string): void {
+export function findJsonStructureError(text: string): "tooDeep" | "tooManyValues" | null {
   const enclosingItemCounts: number[] = [];
   let itemCount = 0;
   let valueCount = 0;
@@ -43,9 +42,8 @@ export function checkJsonStructure(text: string): void {
       default:
         continue;
     }
-    if (enclosingItemCounts.length > MAX_DEPTH) throw new RefusalError("invalid_request");
-    if (itemCount > MAX_ITEMS_PER_CONTAINER || valueCount > MAX_VALUE_COUNT) {
-      throw new RefusalError("payload_too_large");
-    }
+    if (enclosingItemCounts.length > MAX_DEPTH) return "tooDeep";
+    if (itemCount > MAX_ITEMS_PER_CONTAINER || valueCount > MAX_VALUE_COUNT) return "tooManyValues";
   }
+  return null;
 }

@@ -1,27 +1,27 @@
 import { expect, it } from "vitest";
 
-import { checkJsonStructure } from "./json-structure";
+import { findJsonStructureError } from "./json-structure";
 
 const nestArrays = (depth) => "[".repeat(depth) + "]".repeat(depth);
 
 it("accepts 16 levels of nesting", () => {
-  expect(() => checkJsonStructure(nestArrays(16))).not.toThrow();
+  expect(findJsonStructureError(nestArrays(16))).toBeNull();
 });
 
 it("refuses 17 levels of nesting", () => {
-  expect(() => checkJsonStructure(nestArrays(17))).toThrow("invalid_request");
+  expect(findJsonStructureError(nestArrays(17))).toBe("tooDeep");
 });
 
 it("ignores brackets in a string, also after an escaped quote", () => {
-  expect(() => checkJsonStructure(JSON.stringify({ name: `"${"[".repeat(30)}` }))).not.toThrow();
+  expect(findJsonStructureError(JSON.stringify({ name: `"${"[".repeat(30)}` }))).toBeNull();
 });
 
 it("ends a string after an escaped backslash", () => {
-  expect(() => checkJsonStructure(`["\\\\",${nestArrays(17)}]`)).toThrow("invalid_request");
+  expect(findJsonStructureError(`["\\\\",${nestArrays(17)}]`)).toBe("tooDeep");
 });
 
 it("refuses too many values that are spread over short arrays", () => {
   const text = JSON.stringify(Array(2100).fill(Array(1000).fill(0)));
 
-  expect(() => checkJsonStructure(text)).toThrow("payload_too_large");
+  expect(findJsonStructureError(text)).toBe("tooManyValues");
 });
