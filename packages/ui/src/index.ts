@@ -27,7 +27,7 @@ export { Card, Column, Row } from "./layout/stacks";
 export { DateTimeInput } from "./pickers/date-time-input";
 export { DurationInput } from "./pickers/duration-input";
 export type { ColorName, Tone } from "./theme/colors";
-export { FONT_ASSETS, FONT_FAMILIES } from "./theme/fonts";
+export { FONT_FAMILIES, useFontsReady } from "./theme/fonts";
 export * from "./theme/metrics";
 export { UiProvider, useColors } from "./theme/ui-provider";
 export { FieldGrid, GridField } from "./layout/field-grid";

@@ -1,10 +1,8 @@
 import { useSessionManager, useSessionState } from "@potright/client";
-import { FONT_ASSETS } from "@potright/ui";
-import { useFonts } from "expo-font";
+import { useFontsReady } from "@potright/ui";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 
 import { FailureScreen } from "./failure-screen";
 
@@ -13,10 +11,7 @@ export function StartupGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const sessionManager = useSessionManager();
   const { status } = useSessionState();
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  // A browser lays text out again when its font arrives. A phone does not.
-  const canRenderText = Platform.OS === "web" || areFontsLoaded || fontError !== null;
-  const isReady = canRenderText && status !== "restoring";
+  const isReady = useFontsReady() && status !== "restoring";
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

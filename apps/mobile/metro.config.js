@@ -1,0 +1,1 @@
+module.exports = require("../../tooling/create-metro-config")(__dirname);
