@@ -1,4 +1,4 @@
-import { type Insertable, type RawBuilder, sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 
 import type { Tables } from "./tables";
 
@@ -7,17 +7,17 @@ export function matchAnyId(ids: readonly string[]): RawBuilder<string> {
   return sql`any(${ids}::uuid[])`;
 }
 
-/** Sends all `rows` as one JSON parameter, so the statement's text is the same for any number. */
+/** Reads all rows from one JSON array, so the statement's text is the same for any number. */
 export function buildBulkInsert<Table extends keyof Tables>(
   table: Table,
   columns: readonly (keyof Tables[Table] & string)[],
-  rows: readonly Insertable<Tables[Table]>[],
+  rowsJson: RawBuilder<unknown>,
 ): RawBuilder<unknown> {
   const tableName = sql.raw(table);
   const columnList = sql.raw(columns.join(", "));
   return sql`
     insert into ${tableName} (${columnList})
-    select ${columnList} from json_populate_recordset(null::${tableName}, ${JSON.stringify(rows)})`;
+    select ${columnList} from json_populate_recordset(null::${tableName}, ${rowsJson})`;
 }
 
 /** Builds the SET list of an upsert that overwrites `columns`. */

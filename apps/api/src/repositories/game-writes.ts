@@ -8,8 +8,14 @@ import {
 import { type Insertable, type RawBuilder, sql } from "kysely";
 
 import { assignExcluded, buildBulkInsert } from "../database/expressions";
+import { type BindValue, precompileQuery } from "../database/precompile-query";
 import type { Executor, Tables } from "../database/tables";
-import { buildGroupChange, type WriteKey } from "./group-changes";
+import {
+  buildGroupChange,
+  type ChangeValues,
+  createChangeValues,
+  type WriteKey,
+} from "./group-changes";
 
 /** Bounds the duration of one statement, and of the synchronous work that precedes it. */
 const GAMES_PER_STATEMENT = 500;
@@ -34,8 +40,6 @@ const GAME_UPDATE_COLUMNS = [
 const GAME_COLUMNS = ["id", "created_by", ...GAME_UPDATE_COLUMNS] as const;
 const ENTRY_UPDATE_COLUMNS = ["absent", "gain", "rebuy", "balance", "rank"] as const;
 const ENTRY_COLUMNS = ["game_id", "player_id", ...ENTRY_UPDATE_COLUMNS] as const;
-const GAME_ASSIGNMENTS = assignExcluded(GAME_UPDATE_COLUMNS);
-const ENTRY_ASSIGNMENTS = assignExcluded(ENTRY_UPDATE_COLUMNS);
 
 /** What is stored with each game besides its record. */
 export interface GameStamp {
@@ -46,29 +50,25 @@ export interface GameStamp {
 
 function buildGameRow(record: GameRecord, stamp: GameStamp): Insertable<Tables["games"]> {
   const { game } = record;
-  const row = {
+  const closedGame = game.state === "closed" ? game : undefined;
+  const totals = closedGame && computeGameTotals(closedGame);
+  return {
     id: game.id,
     group_id: stamp.groupId,
     state: game.state,
     started_at: isTombstone(game) ? null : game.startedAt,
+    duration_min: closedGame?.durationMin,
+    guest_count: closedGame?.guestCount,
+    games_played: closedGame?.gamesPlayed,
+    bet_per_player: closedGame?.betPerPlayer,
+    guest_rebuy: closedGame?.guestRebuy,
+    remainder: totals?.remainder,
+    has_error: totals?.hasError,
     overwritten: record.overwritten,
     write_id: record.writeId,
     version: stamp.version,
     created_by: stamp.userId,
     updated_at: new Date(record.updatedAt),
-  };
-  if (game.state !== "closed") return row;
-
-  const { remainder, hasError } = computeGameTotals(game);
-  return {
-    ...row,
-    duration_min: game.durationMin,
-    guest_count: game.guestCount,
-    games_played: game.gamesPlayed,
-    bet_per_player: game.betPerPlayer,
-    guest_rebuy: game.guestRebuy,
-    remainder,
-    has_error: hasError,
   };
 }
 
@@ -86,29 +86,38 @@ function buildEntryRows(game: ClosedGame): Insertable<Tables["game_entries"]>[] 
   );
 }
 
-/** Builds the WITH items that store `records` in order, provided that `condition` holds. */
-function buildGameUpsert(
-  records: readonly GameRecord[],
-  stamp: GameStamp,
-  condition: RawBuilder<unknown>,
-): RawBuilder<unknown> {
+function createRowValues(records: readonly GameRecord[], stamp: GameStamp) {
   const gameRows = records.map((record) => buildGameRow(record, stamp));
   const entryRows = records.flatMap(({ game }) =>
     game.state === "closed" ? buildEntryRows(game) : [],
   );
+  return { gamesJson: JSON.stringify(gameRows), entriesJson: JSON.stringify(entryRows) };
+}
+
+type RowValues = ReturnType<typeof createRowValues>;
+
+/** Builds the WITH items that store the bound rows in order, provided that `condition` holds. */
+function buildGameUpsert(
+  bind: BindValue<RowValues>,
+  condition: RawBuilder<unknown>,
+): RawBuilder<unknown> {
   return sql`
     stored_games as (
-      ${buildBulkInsert("games", GAME_COLUMNS, gameRows)} where ${condition}
-      on conflict (id) do update set ${GAME_ASSIGNMENTS}
+      ${buildBulkInsert("games", GAME_COLUMNS, bind("gamesJson"))} where ${condition}
+      on conflict (id) do update set ${assignExcluded(GAME_UPDATE_COLUMNS)}
       returning id, state
     ), stored_entries as (
-      ${buildBulkInsert("game_entries", ENTRY_COLUMNS, entryRows)} where ${condition}
-      on conflict (game_id, player_id) do update set ${ENTRY_ASSIGNMENTS}
+      ${buildBulkInsert("game_entries", ENTRY_COLUMNS, bind("entriesJson"))} where ${condition}
+      on conflict (game_id, player_id) do update set ${assignExcluded(ENTRY_UPDATE_COLUMNS)}
     ), deleted_entries as (
       delete from game_entries
       where game_id = any(array(select id from stored_games where state <> 'closed'))
     )`;
 }
+
+const upsertRows = precompileQuery<RowValues, unknown>(
+  (bind) => sql`with ${buildGameUpsert(bind, sql`true`)} select`,
+);
 
 /** Stores `records` with their derived fields. The caller must hold the group's lock. */
 export async function upsertGameRecords(
@@ -118,7 +127,7 @@ export async function upsertGameRecords(
 ): Promise<void> {
   for (let start = 0; start < records.length; start += GAMES_PER_STATEMENT) {
     const batch = records.slice(start, start + GAMES_PER_STATEMENT);
-    await sql`with ${buildGameUpsert(batch, stamp, sql`true`)} select`.execute(transaction);
+    await upsertRows(transaction, createRowValues(batch, stamp));
   }
 }
 
@@ -129,21 +138,30 @@ interface GameChange {
   expectedVersion: number;
 }
 
+const applyGameChange = precompileQuery<ChangeValues & RowValues, unknown>(
+  (bind) => sql`
+    with ${buildGroupChange(bind)},
+      ${buildGameUpsert(bind, sql`exists (select from changed_group)`)}
+    select id from changed_group`,
+);
+
 /**
  * Stores `record` and accepts `write` in one atomic statement. Returns false, having stored
  * nothing, when the group no longer has `expectedVersion`.
  */
 export async function commitGameChange(
   db: Executor,
-  { record, ...change }: GameChange,
+  { write, record, gameCountDelta, expectedVersion }: GameChange,
   now: Date,
 ): Promise<boolean> {
-  const { groupId, userId } = change.write;
-  const stamp = { groupId, userId, version: change.expectedVersion + 1 };
-  const { rows } = await sql`
-    with ${buildGroupChange({ ...change, type: "game.changed", groupId }, now)},
-      ${buildGameUpsert(record ? [record] : [], stamp, sql`exists (select from changed_group)`)}
-    select id from changed_group
-  `.execute(db);
+  const { groupId, userId } = write;
+  const stamp = { groupId, userId, version: expectedVersion + 1 };
+  const rows = await applyGameChange(db, {
+    ...createChangeValues(
+      { type: "game.changed", groupId, write, gameCountDelta, expectedVersion },
+      now,
+    ),
+    ...createRowValues(record ? [record] : [], stamp),
+  });
   return rows.length > 0;
 }

@@ -2,9 +2,10 @@ import { randomUUID } from "node:crypto";
 
 import { type RawBuilder, sql } from "kysely";
 
+import { type BindValue, precompileQuery } from "../database/precompile-query";
 import type { Executor } from "../database/tables";
 import type { MemberKey } from "./memberships";
-import { buildNotifyCall, type GroupNotification } from "./notifications";
+import { type GroupNotification, NOTIFICATION_CHANNEL } from "./notifications";
 
 /** Identifies one user's write to one group. */
 export interface WriteKey extends MemberKey {
@@ -20,27 +21,47 @@ export interface GroupChange extends Omit<GroupNotification, "cursor"> {
   expectedVersion?: number;
 }
 
+/** Returns the values that `buildGroupChange` binds, with a new cursor. */
+export function createChangeValues(change: GroupChange, now: Date) {
+  const { type, groupId, departedUserId, write, gameCountDelta = 0, expectedVersion } = change;
+  const cursor = randomUUID();
+  const notification: GroupNotification = { type, groupId, cursor, departedUserId };
+  return {
+    groupId,
+    cursor,
+    now,
+    gameCountDelta,
+    expectedVersion,
+    userId: write?.userId,
+    writeId: write?.writeId,
+    notificationJson: JSON.stringify(notification),
+  };
+}
+
+export type ChangeValues = ReturnType<typeof createChangeValues>;
+
 /**
  * Builds the WITH items that increment the group's version, move its cursor, log the change and
  * notify every instance. `changed_group` has a row only when the change applies.
  */
-export function buildGroupChange(change: GroupChange, now: Date): RawBuilder<unknown> {
-  const { write, gameCountDelta = 0, expectedVersion = null, ...event } = change;
-  const cursor = randomUUID();
+export function buildGroupChange(bind: BindValue<ChangeValues>): RawBuilder<unknown> {
   return sql`
     changed_group as (
       update groups
-      set version = version + 1, cursor = ${cursor}, updated_at = ${now},
-        game_count = game_count + ${gameCountDelta}
-      where id = ${event.groupId} and version = coalesce(${expectedVersion}, version)
+      set version = version + 1, cursor = ${bind("cursor")}, updated_at = ${bind("now")},
+        game_count = game_count + ${bind("gameCountDelta")}
+      where id = ${bind("groupId")} and version = coalesce(${bind("expectedVersion")}, version)
       returning id, version, cursor
     ), logged_change as (
       insert into group_changes (cursor, group_id, version, user_id, write_id)
-      select cursor, id, version, ${write?.userId ?? null}, ${write?.writeId ?? null}
-      from changed_group
-      returning ${buildNotifyCall({ ...event, cursor })}
+      select cursor, id, version, ${bind("userId")}, ${bind("writeId")} from changed_group
+      returning pg_notify(${sql.lit(NOTIFICATION_CHANNEL)}, ${bind("notificationJson")})
     )`;
 }
+
+const applyGroupChange = precompileQuery<ChangeValues, unknown>(
+  (bind) => sql`with ${buildGroupChange(bind)} select from changed_group`,
+);
 
 /** The caller must hold the group's lock. */
 export async function recordGroupChange(
@@ -48,21 +69,23 @@ export async function recordGroupChange(
   change: GroupChange,
   now: Date,
 ): Promise<void> {
-  await sql`with ${buildGroupChange(change, now)} select from changed_group`.execute(db);
+  await applyGroupChange(db, createChangeValues(change, now));
 }
 
 /** The group is compared outside the WHERE clause, so the planner cannot scan its whole history. */
-export function buildIsAccepted({ groupId, userId, writeId }: WriteKey): RawBuilder<boolean> {
-  return sql`${groupId} = any(array(
-    select group_id from group_changes where user_id = ${userId} and write_id = ${writeId}
+export function buildIsAccepted(bind: BindValue<WriteKey>): RawBuilder<boolean> {
+  return sql`${bind("groupId")} = any(array(
+    select group_id from group_changes
+    where user_id = ${bind("userId")} and write_id = ${bind("writeId")}
   ))`;
 }
 
+const selectIfAccepted = precompileQuery<WriteKey, unknown>(
+  (bind) => sql`select 1 where ${buildIsAccepted(bind)}`,
+);
+
 export async function isWriteAccepted(db: Executor, write: WriteKey): Promise<boolean> {
-  const { isAccepted } = await db
-    .selectNoFrom(buildIsAccepted(write).as("isAccepted"))
-    .executeTakeFirstOrThrow();
-  return isAccepted;
+  return (await selectIfAccepted(db, write)).length > 0;
 }
 
 export async function findCursorVersion(

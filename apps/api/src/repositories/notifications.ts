@@ -1,5 +1,5 @@
 import type { GroupEventType } from "@potright/domain";
-import { type RawBuilder, sql } from "kysely";
+import { sql } from "kysely";
 
 import type { Executor } from "../database/tables";
 
@@ -20,10 +20,6 @@ export type Notification =
   | { type: "account.deleted"; userId: string };
 
 /** PostgreSQL delivers the notification when the transaction commits. */
-export function buildNotifyCall(notification: Notification): RawBuilder<unknown> {
-  return sql`pg_notify(${NOTIFICATION_CHANNEL}, ${JSON.stringify(notification)})`;
-}
-
 export async function publishNotification(db: Executor, notification: Notification): Promise<void> {
-  await sql`select ${buildNotifyCall(notification)}`.execute(db);
+  await sql`select pg_notify(${NOTIFICATION_CHANNEL}, ${JSON.stringify(notification)})`.execute(db);
 }

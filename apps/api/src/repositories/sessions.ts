@@ -1,4 +1,7 @@
+import { sql } from "kysely";
+
 import { matchAnyId } from "../database/expressions";
+import { precompileQuery } from "../database/precompile-query";
 import type { Executor } from "../database/tables";
 
 export interface StoredSession {
@@ -21,17 +24,19 @@ export async function insertSession(
     .execute();
 }
 
-export function findActiveSession(
+const selectActiveSession = precompileQuery<{ tokenHash: Buffer; now: Date }, StoredSession>(
+  (bind) => sql`
+    select id, user_id as "userId", expires_at as "expiresAt" from sessions
+    where token_hash = ${bind("tokenHash")} and expires_at > ${bind("now")}`,
+);
+
+export async function findActiveSession(
   db: Executor,
   tokenHash: Buffer,
   now: Date,
 ): Promise<StoredSession | undefined> {
-  return db
-    .selectFrom("sessions")
-    .select(["id", "user_id as userId", "expires_at as expiresAt"])
-    .where("token_hash", "=", tokenHash)
-    .where("expires_at", ">", now)
-    .executeTakeFirst();
+  const [session] = await selectActiveSession(db, { tokenHash, now });
+  return session;
 }
 
 export async function filterActiveSessionIds(
