@@ -2,9 +2,9 @@ import { expect, onTestFinished, test } from "vitest";
 
 import { buildGroupImport } from "../api/helpers/builders";
 import { startTestServer } from "../api/helpers/test-server";
-import { createSubjectHttpBackend } from "./support/backend-targets";
-import { createPhone } from "./support/phone";
-import { saveResult } from "./support/scenario";
+import { createSubjectHttpBackend } from "./helpers/backend-targets";
+import { createPhone } from "./helpers/phone";
+import { saveResult } from "./helpers/scenario";
 
 async function startInstanceWithPhone(subject, serverOptions = {}) {
   const server = await startTestServer(serverOptions);

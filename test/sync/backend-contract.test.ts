@@ -10,7 +10,7 @@ import {
   buildGroupImport,
   buildOpenGame,
 } from "../api/helpers/builders";
-import { BACKEND_TARGETS } from "./support/backend-targets";
+import { BACKEND_TARGETS } from "./helpers/backend-targets";
 
 async function expectRefusal(request, code) {
   await expect(request).rejects.toMatchObject({ name: "BackendError", code });

@@ -11,7 +11,7 @@ import {
   removeGame,
   saveResult,
   startGame,
-} from "./support/scenario";
+} from "./helpers/scenario";
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 

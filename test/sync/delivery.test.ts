@@ -1,14 +1,14 @@
 import { expect, test, vi } from "vitest";
 
 import { buildClosedGame } from "../api/helpers/builders";
-import { dropReply, failWithCode } from "./support/intercept-requests";
+import { dropReply, failWithCode } from "./helpers/intercept-requests";
 import {
   advanceTime,
   createSharedGroup,
   reconnectPhone,
   saveResult,
   startGame,
-} from "./support/scenario";
+} from "./helpers/scenario";
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 

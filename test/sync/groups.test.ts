@@ -1,14 +1,14 @@
 import { expect, test } from "vitest";
 
 import { buildGroup, buildClosedGame } from "../api/helpers/builders";
-import { failWithCode } from "./support/intercept-requests";
+import { failWithCode } from "./helpers/intercept-requests";
 import {
   advanceTime,
   createScenario,
   createSharedGroup,
   reconnectPhone,
   saveResult,
-} from "./support/scenario";
+} from "./helpers/scenario";
 
 async function createTwoOwnerDevices() {
   const scenario = await createSharedGroup();

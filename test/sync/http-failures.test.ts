@@ -3,8 +3,8 @@ import { API_MARKER } from "@potright/domain";
 import { afterEach, expect, test, vi } from "vitest";
 
 import { buildGroupImport } from "../api/helpers/builders";
-import { createPhone } from "./support/phone";
-import { advanceTime, createSharedGroup, saveResult } from "./support/scenario";
+import { createPhone } from "./helpers/phone";
+import { advanceTime, createSharedGroup, saveResult } from "./helpers/scenario";
 
 const backend = createHttpBackend({ baseUrl: "https://api.potright.invalid" });
 const client = backend.bindToken("token");

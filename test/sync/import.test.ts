@@ -1,14 +1,14 @@
 import { expect, test } from "vitest";
 
 import { buildGroupImport, buildClosedGame } from "../api/helpers/builders";
-import { dropReply } from "./support/intercept-requests";
+import { dropReply } from "./helpers/intercept-requests";
 import {
   advanceTime,
   createScenario,
   createSharedGroup,
   reconnectPhone,
   saveResult,
-} from "./support/scenario";
+} from "./helpers/scenario";
 
 test("a queued game lands after a Replace that keeps the player ids", async () => {
   const { owner, editor, group } = await createSharedGroup();

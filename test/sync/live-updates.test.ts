@@ -2,14 +2,14 @@ import { SOCKET_HEARTBEAT_INTERVAL_MS } from "@potright/domain";
 import { expect, test } from "vitest";
 
 import { buildGroupImport } from "../api/helpers/builders";
-import { delayReply, dropReply, failWithCode } from "./support/intercept-requests";
+import { delayReply, dropReply, failWithCode } from "./helpers/intercept-requests";
 import {
   advanceTime,
   createScenario,
   createSharedGroup,
   reconnectPhone,
   saveResult,
-} from "./support/scenario";
+} from "./helpers/scenario";
 
 function recordStatuses(phone) {
   const statuses = [];

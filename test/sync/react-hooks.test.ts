@@ -10,7 +10,7 @@ import { create } from "react-test-renderer";
 import { expect, test, vi } from "vitest";
 
 import { buildGroup } from "../api/helpers/builders";
-import { createScenario, createSharedGroup, saveResult } from "./support/scenario";
+import { createScenario, createSharedGroup, saveResult } from "./helpers/scenario";
 
 vi.stubGlobal("IS_REACT_ACT_ENVIRONMENT", true);
 vi.stubGlobal("IS_REACT_NATIVE_TEST_ENVIRONMENT", true);

@@ -12,7 +12,7 @@ import {
   removeGame,
   saveResult,
   startGame,
-} from "./support/scenario";
+} from "./helpers/scenario";
 
 /** The phone has a group that was created after the backup which the server now runs on. */
 async function createMissingGroup() {

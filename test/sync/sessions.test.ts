@@ -1,14 +1,14 @@
 import { expect, test, vi } from "vitest";
 
 import { buildGroupImport } from "../api/helpers/builders";
-import { delayReply } from "./support/intercept-requests";
+import { delayReply } from "./helpers/intercept-requests";
 import {
   advanceTime,
   createScenario,
   createSharedGroup,
   reconnectPhone,
   saveResult,
-} from "./support/scenario";
+} from "./helpers/scenario";
 
 async function expireSessionWithQueuedWrite() {
   const scenario = await createSharedGroup();

@@ -4,9 +4,9 @@ import { createMemoryBackend, createMemoryServer } from "@potright/dev/memory-ba
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { startTestServer } from "../api/helpers/test-server";
+import { createSubjectHttpBackend } from "./helpers/backend-targets";
+import { createBackup } from "./helpers/scenario";
 import { runSimulation } from "./simulation/run-simulation";
-import { createSubjectHttpBackend } from "./support/backend-targets";
-import { createBackup } from "./support/scenario";
 
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SIMULATION_SEEDS ?? 300);

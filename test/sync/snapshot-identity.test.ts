@@ -7,7 +7,7 @@ import {
   reconnectPhone,
   saveResult,
   startGame,
-} from "./support/scenario";
+} from "./helpers/scenario";
 
 test("pulls and polls that change nothing call no listener and write nothing", async () => {
   const { owner, group } = await createSharedGroup();

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
-import { createScenario } from "./support/scenario";
-import VERSION_1 from "./support/storage-version-1.json";
+import { createScenario } from "./helpers/scenario";
+import VERSION_1 from "./helpers/storage-version-1.json";
 
 const ANN_ID = "aaaaaaaa-0000-4000-8000-000000000000";
 const BEN_ID = "bbbbbbbb-0000-4000-8000-000000000000";

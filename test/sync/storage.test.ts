@@ -7,7 +7,7 @@ import {
   createSharedGroup,
   reconnectPhone,
   saveResult,
-} from "./support/scenario";
+} from "./helpers/scenario";
 
 /** The owner's phone with 450 cached games, which fill three chunks. */
 async function createLongHistory() {

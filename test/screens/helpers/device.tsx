@@ -5,7 +5,7 @@ import { AppRoot } from "@potright/mobile/app-root";
 import { act, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { createMemoryStorage } from "../../sync/support/memory-storage";
+import { createMemoryStorage } from "../../sync/helpers/memory-storage";
 import { createRecordingVoiceShortcuts } from "./recording-voice-shortcuts";
 import { deliverSystemLink, linkingMock } from "./system-links";
 

@@ -2,7 +2,7 @@ import { type Backend, BackendError, type SocketHandlers } from "@potright/clien
 import type { SeededRandom } from "@potright/dev/demo/seeded-random";
 import type { SocketMessage } from "@potright/domain";
 
-import { interceptRequests } from "../support/intercept-requests";
+import { interceptRequests } from "../helpers/intercept-requests";
 
 /** A request on its way to the server, or a reply on its way back. */
 interface Packet {

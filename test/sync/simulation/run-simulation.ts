@@ -5,7 +5,7 @@ import { createSeededRandom } from "@potright/dev/demo/seeded-random";
 import { type ClosedGame, type GroupPull, sortNewestFirst } from "@potright/domain";
 import { vi } from "vitest";
 
-import { advanceTime } from "../support/scenario";
+import { advanceTime } from "../helpers/scenario";
 import { listVisibleResults } from "./result-tracker";
 import { runRandomStep } from "./steps";
 import { createWorld, type Device, type World } from "./world";

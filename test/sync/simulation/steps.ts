@@ -1,4 +1,4 @@
-import { advanceTime } from "../support/scenario";
+import { advanceTime } from "../helpers/scenario";
 import { USER_ACTIONS } from "./user-actions";
 import type { Device, World } from "./world";
 

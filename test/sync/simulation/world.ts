@@ -3,8 +3,8 @@ import { createSeededRandom } from "@potright/dev/demo/seeded-random";
 import type { SocketMessage } from "@potright/domain";
 
 import { buildGroup } from "../../api/helpers/builders";
-import { createPhone } from "../support/phone";
-import { advanceTime } from "../support/scenario";
+import { createPhone } from "../helpers/phone";
+import { advanceTime } from "../helpers/scenario";
 import { createNetwork } from "./network";
 import { createResultTracker } from "./result-tracker";
 
