@@ -110,7 +110,9 @@ export function createGroupCalls(state: ServerState, userId: string) {
     replaceGroup: async (groupId, { writeId, content }) => {
       const source = parseRequest(groupImportSchema, content);
       return writeToGroup(groupId, writeId, "group.changed", (stored) => {
-        const target = { group: stored.group, records: listRecords(stored) };
+        // Each group has its own map of records, so game ids cannot conflict between groups.
+        const foreignGameIds = new Set<string>();
+        const target = { group: stored.group, records: listRecords(stored), foreignGameIds };
         const { group, records } = unwrapOutcome(
           planReplacementRecords(source, target, state.getNowMs(), state.createId),
         );

@@ -159,6 +159,15 @@ describe("a replacement with the same players", () => {
     expect(await pullGames()).toEqual([game]);
   });
 
+  it("stores a queued new game that the file also holds once", async () => {
+    const game = buildClosedGame(group);
+    await replaceGroup({ group, games: [game] });
+
+    await saveGame(owner, group.id, game, { updatedAt: 2000 });
+
+    expect(await pullGames()).toEqual([game]);
+  });
+
   it("accepts the queued result of an open game that it removed", async () => {
     const start = await saveGame(owner, group.id, buildOpenGame());
     const result = buildClosedGame(group, { id: start.game.id });

@@ -4,6 +4,7 @@ import { buildGroupImport, buildClosedGame } from "../api/helpers/builders";
 import { dropReply } from "./helpers/intercept-requests";
 import {
   advanceTime,
+  createBackup,
   createScenario,
   createSharedGroup,
   reconnectPhone,
@@ -61,6 +62,33 @@ test("a Replace with a file that holds the phone's own unsent game does not dupl
   await advanceTime();
 
   expect(owner.group.closedGames).toEqual([unsentResult]);
+});
+
+test("a Replace with a file that holds another phone's unsent game does not duplicate it", async () => {
+  const { owner, editor, group } = await createSharedGroup();
+  editor.backend.setOnline(false);
+  const unsentResult = await saveResult(editor);
+
+  await owner.engine.replaceGroup(group.id, { group, games: [unsentResult] });
+  await reconnectPhone(editor);
+
+  expect(owner.group).toMatchObject({ closedGames: [unsentResult], overwrittenResults: [] });
+});
+
+test("a Replace that refills a restored server does not duplicate the games that a phone resends", async () => {
+  const { server, owner, editor, group } = await createSharedGroup();
+  const restoreBackup = createBackup(server);
+  owner.backend.setOnline(false);
+  const result = await saveResult(editor);
+  await advanceTime();
+  editor.backend.setOnline(false);
+  restoreBackup();
+  await reconnectPhone(owner);
+
+  await owner.engine.replaceGroup(group.id, { group, games: [result] });
+  await reconnectPhone(editor);
+
+  expect(owner.group).toMatchObject({ closedGames: [result], overwrittenResults: [] });
 });
 
 test("an import that is repeated after a lost reply creates one group", async () => {

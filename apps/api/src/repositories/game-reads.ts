@@ -1,6 +1,7 @@
 import { type GameRecord, normalizeClosedGame } from "@potright/domain";
 import { sql } from "kysely";
 
+import { matchAnyId } from "../database/expressions";
 import type { Executor } from "../database/tables";
 
 /** Builds the GameRecord of the current `games` row. The columns that a state lacks are null. */
@@ -54,4 +55,19 @@ export async function listGameRecords(
     .orderBy("version")
     .execute();
   return rows.map((row) => normalizeRecord(row.record));
+}
+
+/** Returns those of `gameIds` that are stored in a group other than `groupId`. */
+export async function filterForeignGameIds(
+  db: Executor,
+  groupId: string,
+  gameIds: readonly string[],
+): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom("games")
+    .select("id")
+    .where("id", "=", matchAnyId(gameIds))
+    .where("group_id", "<>", groupId)
+    .execute();
+  return new Set(rows.map((row) => row.id));
 }

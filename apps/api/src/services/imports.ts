@@ -9,7 +9,7 @@ import {
 } from "@potright/domain";
 
 import { unwrapOutcome } from "../refusal-error";
-import { listGameRecords } from "../repositories/game-reads";
+import { filterForeignGameIds, listGameRecords } from "../repositories/game-reads";
 import { upsertGameRecords } from "../repositories/game-writes";
 import type { WriteKey } from "../repositories/group-changes";
 import { updateGroup } from "../repositories/groups";
@@ -38,9 +38,11 @@ export function replaceGroup(
   return runGroupWrite(context, write, async (groupWrite) => {
     const { transaction, group, role, stamp, recordChange } = groupWrite;
     requireRight(canManageGroup(role));
+    const sourceGameIds = source.games.map((game) => game.id);
     const stored = {
       group: { ...group, players: await listPlayers(transaction, group.id) },
       records: await listGameRecords(transaction, group.id, 0),
+      foreignGameIds: await filterForeignGameIds(transaction, group.id, sourceGameIds),
     };
     const replacement = unwrapOutcome(
       planReplacementRecords(source, stored, context.clock.now(), randomUUID),

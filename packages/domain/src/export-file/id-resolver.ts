@@ -6,6 +6,10 @@ const ID_SUFFIX_LENGTH = 12;
 
 export type ResolveId = (fileId: string | number) => string;
 
+export function isSubstituteId(id: string): boolean {
+  return id.startsWith(SUBSTITUTE_ID_PREFIX);
+}
+
 /** Keeps a UUID, and gives any other id (such as "ann" or 7) one substitute UUID per file. */
 export function createIdResolver(): ResolveId {
   const resolvedIds = new Map<string, string>();

@@ -80,13 +80,13 @@ export function planImportAsNew(
 }
 
 /**
- * Returns the content to store for "Replace group". Ids that `target` already owns are kept only
- * when the file has the same player ids. Otherwise all are new, so that a queued write for the old
- * players is refused and its amounts cannot move to another player.
+ * Returns the content to store for "Replace group". The player ids and `reusableGameIds` are kept
+ * only when the file has the same player ids. Otherwise all are new, so that a queued write for the
+ * old players is refused and its amounts cannot move to another player.
  */
 export function planReplacement(
   source: GroupImport,
-  target: { group: Group; gameIds: readonly string[] },
+  target: { group: Group; reusableGameIds: readonly string[] },
   createId: () => string,
 ): Outcome<GroupImport, Refusal> {
   const playerIds = target.group.players.map((player) => player.id);
@@ -94,7 +94,7 @@ export function planReplacement(
     return failWith({ code: "player_count_differs", field: "content.group.players" });
   }
   const keptIds = isSamePlayerSet(source.group.players, playerIds)
-    ? [...playerIds, ...target.gameIds]
+    ? [...playerIds, ...target.reusableGameIds]
     : [];
   return succeedWith(replaceIds(source, target.group.id, new Set(keptIds), createId));
 }

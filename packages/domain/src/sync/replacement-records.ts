@@ -1,8 +1,16 @@
+import { isSubstituteId } from "../export-file/id-resolver";
 import { type Group, isSamePlayerSet } from "../group/group";
 import { type GroupImport, planReplacement } from "../group/group-import";
 import { type Outcome, succeedWith } from "../outcome";
 import { type GameRecord, isSameGameContent } from "./merge-game";
 import type { Refusal } from "./refusal";
+
+interface StoredLedger {
+  group: Group;
+  records: readonly GameRecord[];
+  /** The file's game ids that belong to other groups. */
+  foreignGameIds: ReadonlySet<string>;
+}
 
 /** An open game is "discarded", so a result that another phone has queued for it still wins. */
 const TOMBSTONE_STATE = {
@@ -21,23 +29,29 @@ export function createImportedRecord(
   return { writeId: createId(), updatedAt: nowMs, game, overwritten: [] };
 }
 
-/** States go one way, so the file's open game gets a new id if the stored game has ended. */
-function listReusableGameIds(source: GroupImport, storedRecords: readonly GameRecord[]): string[] {
-  const openGameId = source.games.find((game) => game.state === "open")?.id;
-  return storedRecords
-    .filter(({ game }) => game.id !== openGameId || game.state === "open")
-    .map(({ game }) => game.id);
+/**
+ * Includes the ids that the server lacks: a phone may still send those games, and under a new id
+ * each would count twice. States go one way, so an open game cannot reuse the id of an ended one.
+ */
+function listReusableGameIds(source: GroupImport, stored: StoredLedger): string[] {
+  const endedGameIds = new Set(
+    stored.records.filter(({ game }) => game.state !== "open").map(({ game }) => game.id),
+  );
+  return source.games
+    .filter(({ id, state }) => state === "closed" || !endedGameIds.has(id))
+    .map(({ id }) => id)
+    .filter((id) => !stored.foreignGameIds.has(id) && !isSubstituteId(id));
 }
 
 /** Returns the group and the changed records that make the stored ledger equal to `source`. */
 export function planReplacementRecords(
   source: GroupImport,
-  stored: { group: Group; records: readonly GameRecord[] },
+  stored: StoredLedger,
   nowMs: number,
   createId: () => string,
 ): Outcome<{ group: Group; records: GameRecord[] }, Refusal> {
-  const gameIds = listReusableGameIds(source, stored.records);
-  const plan = planReplacement(source, { group: stored.group, gameIds }, createId);
+  const reusableGameIds = listReusableGameIds(source, stored);
+  const plan = planReplacement(source, { group: stored.group, reusableGameIds }, createId);
   if (!plan.ok) return plan;
   const { group, games } = plan.value;
   const playerIds = group.players.map((player) => player.id);
