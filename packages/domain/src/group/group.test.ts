@@ -1,4 +1,4 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 
 import { buildId } from "../test/game-builders";
 import { playersSchema } from "./group";
@@ -87,6 +87,16 @@ describe("colours", () => {
 describe("share codes", () => {
   test("case, spaces and dashes are ignored", () => {
     expect(shareCodeSchema.parse(" abcd – ef-23 ")).toBe("ABCDEF23");
+  });
+
+  test("a very long code is refused without being normalized", () => {
+    const normalize = vi.spyOn(String.prototype, "normalize");
+    onTestFinished(() => normalize.mockRestore());
+
+    const result = shareCodeSchema.safeParse(`a${"\u0301\u0323".repeat(1000)}`);
+
+    expect(normalize).not.toHaveBeenCalled();
+    expect(getMessages(result)).toEqual(["shareCodeMalformed"]);
   });
 
   test("no generated character is a look-alike", () => {

@@ -6,13 +6,16 @@ import { LIMITS } from "../limits";
 const FORBIDDEN_CHARACTER = /[\p{Cc}\p{Zl}\p{Zp}\p{Cs}]/u;
 const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
 /** Normalization is quadratic in a run of combining marks, so longer input is refused before it. */
-const MAX_INPUT_LENGTH = 500;
+export const MAX_NORMALIZATION_LENGTH = 500;
 
 function createNameSchema(maxLength: number, tooLongMessage: string) {
   return z
     .string()
     .trim()
-    .refine((name) => name.length <= MAX_INPUT_LENGTH, { error: tooLongMessage, abort: true })
+    .refine((name) => name.length <= MAX_NORMALIZATION_LENGTH, {
+      error: tooLongMessage,
+      abort: true,
+    })
     .normalize("NFC")
     .refine((name) => VISIBLE_CHARACTER.test(name), "nameRequired")
     .refine((name) => !FORBIDDEN_CHARACTER.test(name), "nameInvalid")
