@@ -1,8 +1,4 @@
-import { z } from "zod";
-
-export const roleSchema = z.enum(["owner", "editor", "viewer"]);
-
-export type Role = z.infer<typeof roleSchema>;
+export type Role = "owner" | "editor" | "viewer";
 
 /** Start, close, edit and delete games. */
 export function canEditGames(role: Role): boolean {
