@@ -146,6 +146,19 @@ test("a request overrules a wrong offline hint from the platform", async () => {
   expect(owner.snapshot.status.isOffline).toBe(false);
 });
 
+test("a request overrules a second wrong offline hint that arrives during the first one's resync", async () => {
+  const { owner } = await createSharedGroup();
+  owner.backend.interceptOnce("listGroups", delayReply(9000));
+  owner.backend.interceptOnce("getAccount", delayReply(9000));
+  owner.engine.reportNetworkState(false);
+  await advanceTime();
+
+  owner.engine.reportNetworkState(false);
+  await advanceTime(2 * 9000);
+
+  expect(owner.snapshot.status.isOffline).toBe(false);
+});
+
 test("a timeout from before a reconnection does not set isOffline", async () => {
   const { owner } = await createSharedGroup();
   owner.backend.setOnline(false);

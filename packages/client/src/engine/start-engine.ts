@@ -27,6 +27,8 @@ export function startEngine(context: EngineContext, refreshAccount: () => Promis
   async function syncAll(): Promise<void> {
     sender.sendPendingEntries();
     await Promise.all([refreshGroups(), refreshAccount().catch(scheduleResync)]);
+    // A newer failure overrides these replies, and emits no change if the server was unreachable.
+    scheduleResyncIfUnreachable();
   }
 
   /** Follows every failure, so the engine recovers even when no screen is polling. */
@@ -36,6 +38,10 @@ export function startEngine(context: EngineContext, refreshAccount: () => Promis
       resyncTimer = undefined;
       void syncAll();
     }, getPollDelayMs());
+  }
+
+  function scheduleResyncIfUnreachable(): void {
+    if (!connection.isReachable()) scheduleResync();
   }
 
   function resumeSync(): void {
@@ -74,9 +80,7 @@ export function startEngine(context: EngineContext, refreshAccount: () => Promis
     return groupStore.closeStore();
   }
 
-  connection.addChangeListener(() => {
-    if (!connection.isReachable()) scheduleResync();
-  });
+  connection.addChangeListener(scheduleResyncIfUnreachable);
   // TanStack Query pauses retries in a hidden browser tab, and resumes them only when mounted.
   queryClient.mount();
   void syncAll();
