@@ -9,6 +9,7 @@ import {
   buildGroupImport,
   buildOpenGame,
 } from "./helpers/builders";
+import { holdGroupLock } from "./helpers/database-locks";
 import {
   addMember,
   createOwnedGroup,
@@ -17,7 +18,6 @@ import {
   sendGameWrite,
   sendReplacement,
 } from "./helpers/group-calls";
-import { holdGroupLock } from "./helpers/group-lock";
 import { startTestServer } from "./helpers/test-server";
 
 const server = await startTestServer();
@@ -91,6 +91,12 @@ describe("a write that was decided before a concurrent change", () => {
         owner.fetchData("PATCH", `/groups/${group.id}/members/${editorId}`, { canEdit: false }),
     ],
     ["the group's deletion", "group_deleted", () => deleteGroup(owner, group.id)],
+    [
+      "its author's removal",
+      "member_removed",
+      (editorId) => owner.fetchData("DELETE", `/groups/${group.id}/members/${editorId}`),
+    ],
+    ["the owner's account deletion", "group_deleted", () => owner.fetchData("DELETE", "/account")],
     [
       "a replacement of the players",
       "player_set_mismatch",

@@ -3,6 +3,7 @@ import { afterAll, afterEach, beforeEach, describe, expect, it, onTestFinished }
 
 import { createApiClient } from "./helpers/api-client";
 import { buildGameWrite, buildOpenGame } from "./helpers/builders";
+import { holdGroupLock } from "./helpers/database-locks";
 import { startDatabaseProxy } from "./helpers/database-proxy";
 import {
   addMember,
@@ -11,7 +12,6 @@ import {
   saveGame,
   sendGameWrite,
 } from "./helpers/group-calls";
-import { holdGroupLock } from "./helpers/group-lock";
 import { connectSocket, waitForMessage } from "./helpers/group-socket";
 import { startTestServer } from "./helpers/test-server";
 

@@ -1,9 +1,13 @@
+import { randomUUID } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
+
 import { runQuery } from "@potright/dev/api";
 import { LIMITS } from "@potright/domain";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 
 import { signIn } from "./helpers/api-client";
 import { buildClosedGame, buildGroupImport, buildOpenGame } from "./helpers/builders";
+import { holdGamesTableLock, holdGroupLock } from "./helpers/database-locks";
 import {
   addMember,
   createGroup,
@@ -14,8 +18,10 @@ import {
   saveGame,
   sendReplacement,
 } from "./helpers/group-calls";
-import { holdGroupLock } from "./helpers/group-lock";
 import { startTestServer } from "./helpers/test-server";
+
+/** Long enough for a request that nothing blocks to reach the database and finish. */
+const REQUEST_DURATION_MS = 300;
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -66,13 +72,64 @@ it("refuses a user's fourth import only while three are in progress", async () =
   const { owner, group } = await createOwnedGroup(server.url);
   const sendImport = () => sendReplacement(owner, group.id, { group, games: [] });
   const lock = await holdGroupLock(server.databaseUrl, group.id);
-  const blockedImports = [sendImport(), sendImport(), sendImport()];
-  await lock.waitForBlockedWrites(3);
+  const imports = [sendImport(), sendImport(), sendImport(), sendImport()];
 
-  expect((await sendImport()).status).toBe(429);
+  expect((await Promise.race(imports)).status).toBe(429);
   await lock.release();
-  await Promise.all(blockedImports);
+  expect((await Promise.all(imports)).filter(({ status }) => status === 200)).toHaveLength(3);
   expect((await sendImport()).status).toBe(200);
+});
+
+it("starts an import only after another user's has finished", async () => {
+  const { owner, group } = await createOwnedGroup(server.url);
+  const otherUser = await signIn(server.url);
+  const lock = await holdGroupLock(server.databaseUrl, group.id);
+  const firstImport = sendReplacement(owner, group.id, { group, games: [] });
+  await lock.waitForBlockedWrites(1);
+
+  const secondImport = importGroup(otherUser, buildGroupImport(1));
+  await sleep(REQUEST_DURATION_MS);
+  const groupsWhileBlocked = await otherUser.fetchData("GET", "/groups");
+  await lock.release();
+  await Promise.all([firstImport, secondImport]);
+
+  expect(groupsWhileBlocked).toEqual([]);
+  expect(await otherUser.fetchData("GET", "/groups")).toHaveLength(1);
+});
+
+it("does not run a waiting import whose client has disconnected", async () => {
+  const { owner, group } = await createOwnedGroup(server.url);
+  const lock = await holdGroupLock(server.databaseUrl, group.id);
+  const firstImport = sendReplacement(owner, group.id, { group, games: [] });
+  await lock.waitForBlockedWrites(1);
+  const abortedImport = fetch(`${server.url}/groups/${randomUUID()}/import`, {
+    method: "POST",
+    headers: { Authorization: `Bearer ${owner.token}`, "Content-Type": "application/json" },
+    body: JSON.stringify({ writeId: randomUUID(), content: buildGroupImport(1) }),
+    signal: AbortSignal.timeout(REQUEST_DURATION_MS),
+  });
+  await expect(abortedImport).rejects.toMatchObject({ name: "TimeoutError" });
+
+  await lock.release();
+  await firstImport;
+  const lastGroupId = await importGroup(owner, buildGroupImport(1));
+
+  const groups = await owner.fetchData("GET", "/groups");
+  expect(groups.map(({ id }) => id)).toEqual([group.id, lastGroupId]);
+});
+
+it("serves other users while one user has more slow pulls than the pool has connections", async () => {
+  const { owner, group } = await createOwnedGroup(server.url);
+  const otherUser = await signIn(server.url);
+  const lock = await holdGamesTableLock(server.databaseUrl);
+  const pulls = Array.from({ length: 20 }, () => owner.sendRequest("GET", `/groups/${group.id}`));
+  await sleep(REQUEST_DURATION_MS);
+
+  const otherResponse = await otherUser.sendRequest("GET", "/account");
+  await lock.release();
+
+  const responses = [otherResponse, ...(await Promise.all(pulls))];
+  expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual([]);
 });
 
 describe("a group with the most games and players", () => {

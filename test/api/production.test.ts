@@ -5,9 +5,9 @@ import { afterAll, beforeEach, describe, expect, it, onTestFinished } from "vite
 
 import { createApiClient, requestNonce } from "./helpers/api-client";
 import { buildClosedGame, buildGameWrite, buildOpenGame } from "./helpers/builders";
+import { holdGroupLock } from "./helpers/database-locks";
 import { startDatabaseProxy } from "./helpers/database-proxy";
 import { createOwnedGroup, pullGroup, saveGame, sendGameWrite } from "./helpers/group-calls";
-import { holdGroupLock } from "./helpers/group-lock";
 import { connectSocket } from "./helpers/group-socket";
 import { buildProductionBundle, startProductionServer } from "./helpers/server-process";
 import { createTemporaryDatabase } from "./helpers/temporary-database";

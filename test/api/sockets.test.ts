@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 
 import { runQuery } from "@potright/dev/api";
-import { SOCKET_CLOSE_CODE, SOCKET_HEARTBEAT_INTERVAL_MS } from "@potright/domain";
+import { LIMITS, SOCKET_CLOSE_CODE, SOCKET_HEARTBEAT_INTERVAL_MS } from "@potright/domain";
 import { afterAll, beforeEach, describe, expect, it, vi } from "vitest";
 
 import { buildOpenGame } from "./helpers/builders";
@@ -126,6 +126,34 @@ describe("a socket on another instance", () => {
     viewerSocket.socket.send(JSON.stringify({ type: "auth", token: owner.token }));
 
     expect(await viewerSocket.closeCode).toBe(SOCKET_CLOSE_CODE.invalidMessage);
+  });
+});
+
+describe("a user at the socket limit", () => {
+  const connectViewer = () => connectSocket(server.url, group.id, viewer.token);
+  let viewerSockets;
+  beforeEach(async () => {
+    viewerSockets = await Promise.all(Array.from({ length: LIMITS.socketsPerUser }, connectViewer));
+  });
+
+  it("is refused one more socket", async () => {
+    const { messages, closeCode } = await connectViewer();
+
+    expect(messages).toEqual([]);
+    expect(await closeCode).toBe(SOCKET_CLOSE_CODE.limitReached);
+  });
+
+  it("can connect again after closing a socket", async () => {
+    viewerSockets[0].socket.close();
+    await viewerSockets[0].closeCode;
+
+    expect((await connectViewer()).messages).toMatchObject([{ type: "heartbeat" }]);
+  });
+
+  it("does not affect another member", async () => {
+    const { messages } = await connectSocket(server.url, group.id, owner.token);
+
+    expect(messages).toMatchObject([{ type: "heartbeat" }]);
   });
 });
 

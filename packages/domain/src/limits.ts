@@ -14,6 +14,7 @@ export const LIMITS = {
   gamesPerGroup: 10_000,
   groupsPerUser: 100,
   membersPerGroup: 200,
+  socketsPerUser: 50,
   overwrittenResultsPerGame: 50,
   importFileBytes: 50 * 1024 * 1024,
 } as const;

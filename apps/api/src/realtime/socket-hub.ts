@@ -1,9 +1,10 @@
-import { SOCKET_CLOSE_CODE, type SocketMessage } from "@potright/domain";
+import { LIMITS, SOCKET_CLOSE_CODE, type SocketMessage } from "@potright/domain";
 
 import { listMemberCursors, type MemberKey } from "../repositories/memberships";
 import type { GroupNotification, Notification } from "../repositories/notifications";
 import { filterActiveSessionIds } from "../repositories/sessions";
 import { getCurrentDate, type StorageContext } from "../services/context";
+import { MultiMap } from "./multi-map";
 
 export interface GroupSocket extends MemberKey {
   sessionId: string;
@@ -18,7 +19,8 @@ function formatMemberKey({ groupId, userId }: MemberKey): string {
 /** The sockets of one API instance. It forwards events and closes a socket when its access ends. */
 export class SocketHub {
   private readonly context: StorageContext;
-  private readonly socketsByGroupId = new Map<string, Set<GroupSocket>>();
+  private readonly socketsByGroupId = new MultiMap<GroupSocket>();
+  private readonly socketsByUserId = new MultiMap<GroupSocket>();
   /** Events withheld from each socket whose first access check is still running. */
   private readonly withheldMessages = new Map<GroupSocket, SocketMessage[]>();
 
@@ -28,8 +30,11 @@ export class SocketHub {
 
   /** Registers `socket` before checking its access, so that no event in between is missed. */
   async addSocket(socket: GroupSocket): Promise<void> {
-    const groupSockets = this.socketsByGroupId.get(socket.groupId) ?? new Set();
-    this.socketsByGroupId.set(socket.groupId, groupSockets.add(socket));
+    if (this.socketsByUserId.listValues(socket.userId).length >= LIMITS.socketsPerUser) {
+      return socket.close(SOCKET_CLOSE_CODE.limitReached);
+    }
+    this.socketsByGroupId.addValue(socket.groupId, socket);
+    this.socketsByUserId.addValue(socket.userId, socket);
     const withheld: SocketMessage[] = [];
     this.withheldMessages.set(socket, withheld);
 
@@ -41,9 +46,8 @@ export class SocketHub {
   }
 
   removeSocket(socket: GroupSocket): void {
-    const groupSockets = this.socketsByGroupId.get(socket.groupId);
-    groupSockets?.delete(socket);
-    if (groupSockets?.size === 0) this.socketsByGroupId.delete(socket.groupId);
+    this.socketsByGroupId.removeValue(socket.groupId, socket);
+    this.socketsByUserId.removeValue(socket.userId, socket);
     this.withheldMessages.delete(socket);
   }
 
@@ -60,7 +64,7 @@ export class SocketHub {
 
   /** Sends each socket that still has access a message of `type` with its group's stored cursor. */
   async broadcastCursors(type: SocketMessage["type"]): Promise<void> {
-    const sockets = this.listSockets();
+    const sockets = this.socketsByGroupId.listAllValues();
     if (sockets.length === 0) return;
     for (const [socket, cursor] of await this.verifyAccess(sockets)) {
       this.sendMessage(socket, { type, groupId: socket.groupId, cursor });
@@ -92,7 +96,7 @@ export class SocketHub {
   }
 
   private forwardEvent({ type, groupId, cursor, departedUserId }: GroupNotification): void {
-    for (const socket of this.socketsByGroupId.get(groupId) ?? []) {
+    for (const socket of this.socketsByGroupId.listValues(groupId)) {
       this.sendMessage(socket, { type, groupId, cursor });
       if (type === "group.deleted" || socket.userId === departedUserId) {
         this.closeSocket(socket, SOCKET_CLOSE_CODE.noAccess);
@@ -107,7 +111,7 @@ export class SocketHub {
   }
 
   private closeSignedOutSockets(isSignedOut: (socket: GroupSocket) => boolean): void {
-    for (const socket of this.listSockets().filter(isSignedOut)) {
+    for (const socket of this.socketsByGroupId.listAllValues().filter(isSignedOut)) {
       this.closeSocket(socket, SOCKET_CLOSE_CODE.unauthenticated);
     }
   }
@@ -115,9 +119,5 @@ export class SocketHub {
   private closeSocket(socket: GroupSocket, code: number): void {
     this.removeSocket(socket);
     socket.close(code);
-  }
-
-  private listSockets(): GroupSocket[] {
-    return [...this.socketsByGroupId.values()].flatMap((groupSockets) => [...groupSockets]);
   }
 }

@@ -93,4 +93,6 @@ export const SOCKET_CLOSE_CODE = {
   unauthenticated: 4401,
   /** The user is not, or is no longer, a member. A pull returns the exact error code. */
   noAccess: 4404,
+  /** The user already has `LIMITS.socketsPerUser` sockets on this instance. */
+  limitReached: 4429,
 } as const;
