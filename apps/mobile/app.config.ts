@@ -65,6 +65,8 @@ export function createAppConfig(appDirectory: string): ExpoConfig {
     plugins: [
       ["expo-router", { sitemap: false }],
       "expo-apple-authentication",
+      // The texts are English, so the layout must not be mirrored on a right-to-left device.
+      ["expo-localization", { supportsRTL: false }],
       ["expo-secure-store", { faceIDPermission: false }],
       // An app built with Xcode 27 stops at launch without the scene life cycle.
       ["expo-build-properties", { ios: { enableSceneSupport: true } }],

@@ -31,3 +31,4 @@ export { FONT_FAMILIES, useFontsReady } from "./theme/fonts";
 export * from "./theme/metrics";
 export { UiProvider, useColors } from "./theme/ui-provider";
 export { FieldGrid, GridField } from "./layout/field-grid";
+export { TabBar } from "./layout/tab-bar";

@@ -33,7 +33,7 @@ export async function selectMenuItem(name: string | RegExp): Promise<void> {
 }
 
 export async function openTab(name: string): Promise<void> {
-  fireEvent.press(screen.getAllByText(name).at(-1));
+  fireEvent.press(screen.getByRole("tab", { name }));
   await advanceTime();
 }
 

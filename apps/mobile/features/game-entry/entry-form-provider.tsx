@@ -1,9 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ClosedGame, Player } from "@potright/domain";
 import { useToast } from "@potright/ui";
-import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { z } from "zod";
 
 import { useFormats } from "../../lib/formats";
 import { createInputList, type InputList } from "../../lib/input-list";
@@ -17,6 +18,7 @@ import { computeLiveResult, type LiveResult } from "./live-result";
 
 interface EntryForm {
   form: UseFormReturn<EntryValues, unknown, ClosedGame>;
+  schema: z.ZodType<ClosedGame, EntryValues>;
   players: readonly Player[];
   gainInputs: InputList;
   liveResultStore: Store<LiveResult>;
@@ -42,15 +44,17 @@ interface EntryFormProviderProps {
 export function EntryFormProvider({ entry, draft, children }: EntryFormProviderProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const formats = useFormats();
+  const [formats] = useState(useFormats());
   const { draftStore, group } = entry;
-  const resolver = useMemo(
-    () => zodResolver(createEntrySchema(draft.gameId, formats)),
-    [draft.gameId, formats],
-  );
-  const form = useForm({ defaultValues: draft.values, mode: "onChange", resolver });
+  const [schema] = useState(() => createEntrySchema(draft.gameId, formats));
+  const form = useForm({
+    defaultValues: draft.values,
+    mode: "onChange",
+    resolver: zodResolver(schema),
+  });
   const [entryForm] = useState<EntryForm>(() => ({
     form,
+    schema,
     players: group.players,
     gainInputs: createInputList(),
     liveResultStore: createStore(computeLiveResult(draft.values, formats)),

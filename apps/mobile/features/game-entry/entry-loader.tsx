@@ -2,7 +2,7 @@ import type { GroupView } from "@potright/client";
 import { type AmountFormat, canEditGames, type Game, isSamePlayerSet } from "@potright/domain";
 import { randomUUID } from "expo-crypto";
 import { Redirect, useLocalSearchParams } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ComponentType, useEffect, useMemo, useState } from "react";
 
 import { useFormats } from "../../lib/formats";
 import { getGroupPath } from "../../lib/navigation";
@@ -62,8 +62,8 @@ function findGame(group: GroupView, gameId: string): Game | undefined {
     : group.closedGames.find(({ id }) => id === gameId);
 }
 
-/** Loads the route's game and its stored draft, then renders `children` with them. */
-export function EntryLoader({ children }: { children: (entry: LoadedEntry) => ReactNode }) {
+/** Loads the route's game and its stored draft, then renders `form` with them. */
+export function EntryLoader({ form: Form }: { form: ComponentType<{ entry: LoadedEntry }> }) {
   const { gameId } = useLocalSearchParams<{ gameId?: string }>();
   const [group] = useState(useCurrentGroup());
   const [amountFormat] = useState(useFormats());
@@ -75,7 +75,9 @@ export function EntryLoader({ children }: { children: (entry: LoadedEntry) => Re
     if (game !== undefined) void loadEntry(group, game, draftStore, amountFormat).then(setEntry);
   }, [group, game, draftStore, amountFormat]);
 
+  const formElement = useMemo(() => entry && <Form entry={entry} />, [Form, entry]);
+
   if (!canEditGames(group.role)) return <Redirect href={getGroupPath(group.id)} />;
   if (game === undefined) return <GameNotFoundScreen />;
-  return entry && children(entry);
+  return formElement;
 }

@@ -113,5 +113,5 @@ function GameEntry({ entry }: { entry: LoadedEntry }) {
 }
 
 export function GameEntryScreen() {
-  return <EntryLoader>{(entry) => <GameEntry entry={entry} />}</EntryLoader>;
+  return <EntryLoader form={GameEntry} />;
 }

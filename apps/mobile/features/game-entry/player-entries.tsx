@@ -1,4 +1,5 @@
 import { Column, Row, Text, Toggle } from "@potright/ui";
+import { useDeferredValue } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -6,10 +7,14 @@ import { useEntryForm } from "./entry-form-provider";
 import { GAIN_FIELD_WIDTH, PlayerEntryRow } from "./player-entry-row";
 import { GuestRebuyRow } from "./rebuy-row";
 
+/** As many as fit on a phone. The rest mount after the first frame. */
+const FIRST_FRAME_ROW_COUNT = 8;
+
 export function PlayerEntries({ autoFocusPlayerId }: { autoFocusPlayerId: string | undefined }) {
   const { t } = useTranslation();
   const { form, players } = useEntryForm();
   const { field: hasRebuys } = useController({ control: form.control, name: "hasRebuys" });
+  const rowCount = useDeferredValue(players.length, FIRST_FRAME_ROW_COUNT);
   return (
     <Column marginTop={-8}>
       <Row gap={8}>
@@ -40,7 +45,7 @@ export function PlayerEntries({ autoFocusPlayerId }: { autoFocusPlayerId: string
           {t("entry.gain")}
         </Text>
       </Row>
-      {players.map((player, index) => (
+      {players.slice(0, rowCount).map((player, index) => (
         <PlayerEntryRow
           autoFocus={player.id === autoFocusPlayerId}
           hasRebuys={hasRebuys.value}

@@ -55,5 +55,5 @@ function RebuyForm({ entry }: { entry: LoadedEntry }) {
 
 /** Edits the rebuys in the open game's draft. Nothing syncs until the game is saved. */
 export function RebuyScreen() {
-  return <EntryLoader>{(entry) => <RebuyForm entry={entry} />}</EntryLoader>;
+  return <EntryLoader form={RebuyForm} />;
 }

@@ -20,7 +20,7 @@ export function SaveGameButton({
 }) {
   const { t } = useTranslation();
   const engine = useSyncEngine();
-  const { form } = useEntryForm();
+  const { form, schema } = useEntryForm();
   // The screen stays tappable while it animates out.
   const [isSaved, setIsSaved] = useState(false);
 
@@ -33,7 +33,13 @@ export function SaveGameButton({
   }
 
   const [submitForm, isSaving] = useAsyncAction(
-    form.handleSubmit(saveGame, () => playHaptic("error")),
+    async () => {
+      // handleSubmit would re-render every field just before the screen closes.
+      const parsed = schema.safeParse(form.getValues());
+      if (parsed.success) return saveGame(parsed.data);
+      playHaptic("error");
+      return form.trigger(undefined, { shouldFocus: true });
+    },
     { fallbackMessage: t("errors.storage") },
   );
 

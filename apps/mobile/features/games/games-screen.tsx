@@ -88,6 +88,7 @@ export function GamesScreen() {
       data={closedGames}
       ListEmptyComponent={openGame ? null : NoGames}
       ListHeaderComponent={GamesHeader}
+      maxToRenderPerBatch={5}
       ref={listRef}
       renderItem={renderGame}
       windowSize={5}

@@ -3,7 +3,7 @@ import { canManageGroup } from "@potright/domain";
 import { EmptyState } from "@potright/ui";
 import { router, Stack, useLocalSearchParams } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useEffect, useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LoadingIndicator } from "../../components/loading-indicator";
@@ -24,6 +24,18 @@ function UnknownGroupScreen() {
     </Screen>
   );
 }
+
+const GroupStack = memo(function GroupStack({ canManage }: { canManage: boolean }) {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={canManage}>
+        <Stack.Screen name="edit" />
+        <Stack.Screen name="share" />
+      </Stack.Protected>
+    </Stack>
+  );
+});
 
 /** Provides the route's group to its screens, keeps it live, and leaves when it is removed. */
 export function GroupLayout() {
@@ -46,13 +58,7 @@ export function GroupLayout() {
   if (!group) return isRemoved ? null : <UnknownGroupScreen />;
   return (
     <CurrentGroupContext value={group}>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Protected guard={canManageGroup(group.role)}>
-          <Stack.Screen name="edit" />
-          <Stack.Screen name="share" />
-        </Stack.Protected>
-      </Stack>
+      <GroupStack canManage={canManageGroup(group.role)} />
     </CurrentGroupContext>
   );
 }

@@ -1,7 +1,7 @@
 import { canEditGames } from "@potright/domain";
-import { FONT_FAMILIES, Icon, useColors } from "@potright/ui";
+import { TabBar } from "@potright/ui";
 import { useIsFocused } from "expo-router";
-import { Tabs } from "expo-router/js-tabs";
+import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import Spade from "lucide-react-native/icons/spade";
 import Table from "lucide-react-native/icons/table";
@@ -9,7 +9,6 @@ import Trophy from "lucide-react-native/icons/trophy";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Screen } from "../../components/screen";
 import { StartGameButton } from "../games/start-game-button";
@@ -17,13 +16,11 @@ import { SelectedYearProvider } from "../standings/selected-year";
 import { useCurrentGroup } from "./current-group";
 import { GroupMenuButton } from "./group-menu";
 
-const TAB_BAR_HEIGHT = 58;
-
 const TABS = [
-  { route: "index", titleKey: "games", icon: Spade },
-  { route: "scoreboard", titleKey: "scoreboard", icon: Table },
-  { route: "charts", titleKey: "charts", icon: ChartLine },
-  { route: "stats", titleKey: "stats", icon: Trophy },
+  { routeName: "index", titleKey: "games", icon: Spade },
+  { routeName: "scoreboard", titleKey: "scoreboard", icon: Table },
+  { routeName: "charts", titleKey: "charts", icon: ChartLine },
+  { routeName: "stats", titleKey: "stats", icon: Trophy },
 ] as const;
 
 // On the web an inactive tab is only covered by the active one, so the keyboard could still reach it.
@@ -34,39 +31,30 @@ function TabScene({ children }: { children: ReactNode }) {
   return <View style={{ flex: 1, ...(!isFocused && INACTIVE_TAB_STYLE) }}>{children}</View>;
 }
 
-const GroupTabs = memo(function GroupTabs() {
+/** Replaces the navigator's tab bar, which re-renders two icons per tab on every navigation. */
+function GroupTabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const tabs = TABS.map(({ routeName, titleKey, icon }) => ({
+    label: t(`groups.tabs.${titleKey}`),
+    icon,
+    isSelected: routeName === state.routes[state.index]?.name,
+    onPress: () => {
+      const target = state.routes.find((route) => route.name === routeName)?.key;
+      navigation.emit({ type: "tabPress", target, canPreventDefault: true });
+      navigation.navigate(routeName);
+    },
+  }));
+  return <TabBar tabs={tabs} />;
+}
+
+const GroupTabs = memo(function GroupTabs() {
   return (
     <Tabs
       backBehavior="none"
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      screenOptions={{
-        headerShown: false,
-        tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelStyle: {
-          fontFamily: FONT_FAMILIES.strong,
-          fontSize: 11,
-          fontWeight: "normal",
-          lineHeight: 15,
-        },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-      }}
-    >
-      {TABS.map(({ route, titleKey, icon }) => (
-        <Tabs.Screen
-          key={route}
-          name={route}
-          options={{
-            title: t(`groups.tabs.${titleKey}`),
-            tabBarIcon: ({ focused }) => (
-              <Icon color={focused ? "accent" : "textMuted"} size={22} source={icon} />
-            ),
-          }}
-        />
-      ))}
-    </Tabs>
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <GroupTabBar {...props} />}
+    />
   );
 });
 

@@ -1,6 +1,24 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import type { KeyboardEvent } from "react";
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 
 const PRESSED_STYLE = { opacity: 0.6 };
+
+// react-native-web handles the space bar for buttons only, not for tabs, radios or checkboxes.
+const SPACE_KEY_PROPS = Platform.select({
+  web: {
+    onKeyDown: (event: KeyboardEvent<HTMLElement>) => {
+      if (event.key !== " " || event.currentTarget.role === "button") return;
+      event.preventDefault();
+      event.currentTarget.click();
+    },
+  },
+});
 
 interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
@@ -12,6 +30,7 @@ export function Touchable({ style, ...props }: TouchableProps) {
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
+      {...SPACE_KEY_PROPS}
       {...props}
     />
   );

@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 
 import type { ColorName } from "../theme/colors";
 import { useColors } from "../theme/ui-provider";
@@ -14,6 +15,6 @@ interface IconProps {
 
 const ICON_STYLE = { flexShrink: 0 };
 
-export function Icon({ source: Source, color = "text", size = 20 }: IconProps) {
+export const Icon = memo(function Icon({ source: Source, color = "text", size = 20 }: IconProps) {
   return <Source aria-hidden color={useColors()[color]} size={size} style={ICON_STYLE} />;
-}
+});
