@@ -11,14 +11,9 @@ const EXPORT_TIMEOUT_MS = 30 * 60_000;
 const outputDirectory = mkdtempSync(path.join(tmpdir(), "potright-bundles-"));
 
 beforeAll(async () => {
-  const args = [
-    "expo",
-    "export",
-    "--no-bytecode",
-    "--source-maps",
-    "--output-dir",
-    outputDirectory,
-  ];
+  const args = ["expo", "export", "--source-maps", "--output-dir", outputDirectory];
+  // Compiling to bytecode catches syntax that Hermes rejects, but Linux has that compiler for x64 only.
+  if (process.platform === "linux" && process.arch !== "x64") args.push("--no-bytecode");
   await promisify(execFile)("npx", args, {
     cwd: path.resolve(import.meta.dirname, "../../apps/mobile"),
     env: { ...process.env, NODE_ENV: "production", EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" },
@@ -27,16 +22,16 @@ beforeAll(async () => {
 
 afterAll(() => rmSync(outputDirectory, { recursive: true, force: true }));
 
-function readBundleFiles(platform: string, extension: string): string[] {
+function readBundleFiles(platform: string, namePattern: RegExp): string[] {
   const directory = path.join(outputDirectory, "_expo/static/js", platform);
   return readdirSync(directory)
-    .filter((fileName) => fileName.endsWith(extension))
+    .filter((fileName) => namePattern.test(fileName))
     .map((fileName) => readFileSync(path.join(directory, fileName), "utf8"));
 }
 
 describe.each(["web", "ios", "android"])("the production bundle for %s", (platform) => {
   const listSources = () =>
-    readBundleFiles(platform, ".map").flatMap((text) => JSON.parse(text).sources);
+    readBundleFiles(platform, /\.map$/).flatMap((text) => JSON.parse(text).sources);
 
   test("contains the app's screens", () => {
     expect(listSources()).toContain("/apps/mobile/features/games/games-screen.tsx");
@@ -48,7 +43,7 @@ describe.each(["web", "ios", "android"])("the production bundle for %s", (platfo
 
   test("contains no test login", () => {
     expect(
-      readBundleFiles(platform, ".js")
+      readBundleFiles(platform, /\.(js|hbc)$/)
         .join()
         .match(/Test user|test-user|dev\/identity-token/g),
     ).toBeNull();

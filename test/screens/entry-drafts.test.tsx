@@ -1,12 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildClosedGame, buildGameWrite } from "../api/helpers/builders";
+import { buildClosedGame, buildGameWrite, buildOpenGame } from "../api/helpers/builders";
 import {
   closeOpenGame,
   fillAmounts,
   fillField,
   pressButton,
   selectMenuItem,
+  setSwitch,
   setUpEntry,
   setUpGroup,
 } from "./helpers/actions";
@@ -80,4 +81,63 @@ test("a leftover draft of a saved past game does not overwrite that game", async
     await pressButton("Save");
   }
   expect(await readServerGames()).toMatchObject([{ betPerPlayer: 500 }, { betPerPlayer: 1000 }]);
+});
+
+test("an offered draft survives typing in the newer version", async () => {
+  const context = await setUpEntry();
+  await fillAmounts("5", { Ben: "15" });
+  await pressButton("Back");
+  await closeGameElsewhere(context);
+  await editFirstGame();
+  await fillField("Gain for Ben", "1");
+  await pressButton("Back");
+  await pressButton("Edit game");
+  await pressButton("Restore what I typed");
+  expect(screen.getByLabelText("Gain for Ben")).toHaveDisplayValue("15");
+});
+
+test("a restored invalid gain is marked when its player is no longer absent", async () => {
+  await setUpEntry();
+  await fillField("Gain for Ann", "1.2345");
+  await setSwitch("Ann absent", true);
+  await pressButton("Back");
+  await closeOpenGame();
+  await setSwitch("Ann absent", false);
+  expect(screen.getByText("Use at most two decimals")).toBeOnTheScreen();
+});
+
+describe("a rebuy noted in a game that another phone's start displaced", () => {
+  async function displaceOfflineGame(startedAtMs: number) {
+    const { device, ownerCalls, groupId } = await setUpGroup();
+    device.backend.setOnline(false);
+    await pressButton("Start game");
+    await pressButton("Note a rebuy");
+    await fillField("Rebuy for Ann", "40");
+    await pressButton("Done");
+    await ownerCalls.writeGame(
+      groupId,
+      buildGameWrite({ ...buildOpenGame(), startedAt: new Date(startedAtMs).toISOString() }),
+    );
+    device.backend.setOnline(true);
+    await advanceTime(10_000);
+    await closeOpenGame();
+  }
+
+  test("moves to the remaining game", async () => {
+    await displaceOfflineGame(Date.now());
+    expect(screen.getByLabelText("Rebuy for Ann")).toHaveDisplayValue("40");
+  });
+
+  test("does not reach the game after that", async () => {
+    await displaceOfflineGame(Date.now());
+    await pressButton("Save");
+    await pressButton("Start game");
+    await closeOpenGame();
+    expect(screen.queryByLabelText("Rebuy for Ann")).toBeNull();
+  });
+
+  test("does not move to a game of another night", async () => {
+    await displaceOfflineGame(Date.now() + 7 * 86_400_000);
+    expect(screen.queryByLabelText("Rebuy for Ann")).toBeNull();
+  });
 });

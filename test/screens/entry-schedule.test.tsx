@@ -2,7 +2,14 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import { closeOpenGame, fillField, pressButton, setUpEntry, setUpGroup } from "./helpers/actions";
+import {
+  closeOpenGame,
+  fillAmounts,
+  fillField,
+  pressButton,
+  setUpEntry,
+  setUpGroup,
+} from "./helpers/actions";
 
 const HOUR_MS = 3_600_000;
 
@@ -47,4 +54,16 @@ test("a game left open for days asks about its duration", async () => {
   expect(screen.getByText("How long did you play?")).toBeOnTheScreen();
   await pressButton("4 h");
   expect(screen.getByRole("button", { name: "Duration" })).toHaveTextContent("4 h");
+});
+
+test.each([
+  ["keeps running after one early gain", "3", "2 h"],
+  ["stops once the pot is distributed", "15", "0 min"],
+])("the duration of a draft %s", async (_name, gain, expected) => {
+  await setUpEntry();
+  await fillAmounts("5", { Ann: gain });
+  await pressButton("Back");
+  jest.setSystemTime(Date.now() + 2 * HOUR_MS);
+  await closeOpenGame();
+  expect(screen.getByRole("button", { name: "Duration" })).toHaveTextContent(expected);
 });

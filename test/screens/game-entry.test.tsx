@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Platform, TextInput } from "react-native";
 
 import { fillAmounts, fillField, pressButton, setSwitch, setUpEntry } from "./helpers/actions";
 import { advanceTime } from "./helpers/device";
@@ -65,8 +65,22 @@ test("a gain field opens the decimal pad with a Next key", async () => {
   expect(screen.getByLabelText("Gain for Ann").props).toMatchObject({
     inputMode: "decimal",
     returnKeyType: "next",
-    selectTextOnFocus: true,
   });
+});
+
+test("focusing a gain selects its text", async () => {
+  await setUpEntry();
+  await fillField("Gain for Ann", "120");
+  const field = screen.getByLabelText("Gain for Ann");
+  fireEvent(field, "focus");
+  expect([field.props.selectTextOnFocus, TextInput.prototype.setSelection.mock.calls]).toEqual(
+    Platform.select({ ios: [true, []], android: [false, [[0, 3]]] }),
+  );
+});
+
+test("a switch passes its name to the native view", async () => {
+  await setUpEntry();
+  expect(screen.getByLabelText("Ann absent")).toHaveProp("accessibilityLabel", "Ann absent");
 });
 
 describe("saving", () => {

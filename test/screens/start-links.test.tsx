@@ -142,10 +142,16 @@ describe.each([
     expectGroupScreen("Sunday", { hasOpenGame: true });
   });
 
-  test("without a nonce opens the group and asks first", async () => {
+  test("without a nonce only opens the group when the user declines", async () => {
     const { device, groupId, groupName } = await signInWithGroup();
     await openLink(device, `potright://start-game?group=${groupId}`);
+    await pressButton("Cancel");
     expectGroupScreen(groupName, { hasOpenGame: false });
+  });
+
+  test("without a nonce starts a game when the user confirms", async () => {
+    const { device, groupId, groupName } = await signInWithGroup();
+    await openLink(device, `potright://start-game?group=${groupId}`);
     await pressButton("Start now");
     expectGroupScreen(groupName, { hasOpenGame: true });
   });

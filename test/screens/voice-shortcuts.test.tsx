@@ -98,3 +98,9 @@ test("the group menu leads to the system's shortcut set-up", async () => {
   await pressButton(buttonName);
   expect(systemCall).toHaveBeenCalledWith(...expectedArgs);
 });
+
+test("the shortcut returns after signing out and in again", async () => {
+  const { shortcuts, groupId, groupName } = await setUpStartedGame();
+  for (const name of ["Back", "Account", "Sign out", "Sign in"]) await pressButton(name);
+  expect(shortcuts.register).toHaveBeenLastCalledWith(groupId, groupName, false);
+});

@@ -6,7 +6,7 @@ export function LoadingIndicator() {
   const { t } = useTranslation();
   return (
     <ActivityIndicator
-      aria-label={t("common.loading")}
+      accessibilityLabel={t("common.loading")}
       color={useColors().textMuted}
       size="large"
       style={{ flex: 1 }}

@@ -1,7 +1,7 @@
 import { type AmountFormat, createAmountFormat, getWallClock } from "@potright/domain";
 import { minutesInHour } from "date-fns/constants";
 import { format } from "date-fns/format";
-import { useCalendars, useLocales } from "expo-localization";
+import { type Locale, useCalendars, useLocales } from "expo-localization";
 import type { TFunction } from "i18next";
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -27,10 +27,17 @@ function formatDuration(t: TFunction, durationMin: number): string {
   return durationMin % minutesInHour === 0 ? hours : `${hours} ${minutes}`;
 }
 
+/** iOS has a Number Format setting that can contradict the language tag. */
+function getNumberLocale({ languageTag, decimalSeparator }: Locale): string {
+  if (!decimalSeparator || (0.5).toLocaleString(languageTag).includes(decimalSeparator))
+    return languageTag;
+  return decimalSeparator === "," ? "de-DE" : "en-US";
+}
+
 /** Provides formatters that follow the device's number format and clock setting. */
 export function FormatsProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const [{ languageTag, digitGroupingSeparator }] = useLocales();
+  const [locale] = useLocales();
   const [{ uses24hourClock }] = useCalendars();
 
   const formats = useMemo<Formats>(() => {
@@ -38,13 +45,13 @@ export function FormatsProvider({ children }: { children: ReactNode }) {
     const formatDate = (startedAt: string, pattern: string = datePattern) =>
       format(new Date(getWallClock(startedAt)), pattern);
     return {
-      ...createAmountFormat(languageTag, digitGroupingSeparator ?? ""),
+      ...createAmountFormat(getNumberLocale(locale), locale.digitGroupingSeparator ?? ""),
       formatDate,
       formatTime: (startedAt) =>
         formatDate(startedAt, uses24hourClock === false ? "h:mm a" : "HH:mm"),
       formatDuration: (durationMin) => formatDuration(t, durationMin),
     };
-  }, [t, languageTag, digitGroupingSeparator, uses24hourClock]);
+  }, [t, locale, uses24hourClock]);
 
   return <FormatsContext value={formats}>{children}</FormatsContext>;
 }

@@ -13,3 +13,9 @@ export function navigateBack(parentPath: string): void {
   if (router.canGoBack()) router.back();
   else router.replace(parentPath);
 }
+
+/** Closes every screen above the groups list and opens the group. */
+export function resetToGroup(groupId: string): void {
+  router.dismissTo("/");
+  router.push(getGroupPath(groupId));
+}

@@ -13,3 +13,4 @@ export type * from "./session-manager";
 export * from "./session/create-session-manager";
 export type * from "./sync-engine";
 export type * from "./views";
+export { listKeys, removeKeysWithPrefix } from "./storage/storage-keys";

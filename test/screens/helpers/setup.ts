@@ -41,6 +41,9 @@ jest.mock("@potright/mobile/route-context", () => {
   };
 });
 
+// React Native's mock of TextInput lacks this method.
+require("react-native").TextInput.prototype.setSelection = jest.fn();
+
 beforeEach(() => {
   jest.clearAllMocks();
   jest.useFakeTimers({ now: new Date(2027, 0, 8, 20, 0) });

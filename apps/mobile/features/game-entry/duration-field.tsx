@@ -6,9 +6,8 @@ import { useTranslation } from "react-i18next";
 
 import { useFormats } from "../../lib/formats";
 import { useEntryForm } from "./entry-form-provider";
-import type { EntryValues } from "./entry-values";
+import { type EntryValues, MAX_PLAUSIBLE_DURATION_MIN } from "./entry-values";
 
-const MAX_PLAUSIBLE_DURATION_MIN = 16 * minutesInHour;
 const SUGGESTED_DURATIONS_MIN = [3, 4, 5].map((hours) => hours * minutesInHour);
 
 /** True for a game that was probably left open after play had ended. */
@@ -45,7 +44,7 @@ export function DurationField() {
         label={t("entry.duration")}
         minuteUnit={{ label: t("entry.minutes"), symbol: t("common.minuteSymbol") }}
         onChange={confirmDuration}
-        valueMin={durationMin}
+        totalMinutes={durationMin}
       />
     </GridField>
   );
@@ -58,13 +57,13 @@ export function DurationQuestion() {
   const { durationMin, isDurationConfirmed, confirmDuration } = useDuration();
   if (!needsDurationCheck({ durationMin, isDurationConfirmed })) return null;
 
-  const actions = [...SUGGESTED_DURATIONS_MIN, durationMin].map((answerMin) => (
+  const actions = [...SUGGESTED_DURATIONS_MIN, durationMin].map((minutes) => (
     <Button
       fillsRow
       isCompact
-      key={answerMin}
-      label={answerMin === durationMin ? t("entry.keepDuration") : formatDuration(answerMin)}
-      onPress={() => confirmDuration(answerMin)}
+      key={minutes}
+      label={minutes === durationMin ? t("entry.keepDuration") : formatDuration(minutes)}
+      onPress={() => confirmDuration(minutes)}
       variant="onTint"
     />
   ));

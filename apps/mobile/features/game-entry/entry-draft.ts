@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from "@potright/client";
+import { type KeyValueStorage, listKeys, removeKeysWithPrefix } from "@potright/client";
 import { useMemo } from "react";
 import { z } from "zod";
 
@@ -16,34 +16,45 @@ const entryDraftSchema = z.object({
 
 export type EntryDraft = z.infer<typeof entryDraftSchema>;
 
+/** One group's drafts: at most one for each version of each game. */
 export interface DraftStore {
-  readDraft: () => Promise<EntryDraft | null>;
+  /** Never rejects: unreadable drafts must not keep the form from opening. */
+  readDrafts: () => Promise<EntryDraft[]>;
   writeDraft: (draft: EntryDraft) => Promise<void>;
   /** Never rejects: a leftover draft is detected by its `baseWriteId`. */
-  removeDraft: () => Promise<void>;
+  removeDrafts: (gameId: string) => Promise<void>;
 }
 
 function getUserKeyPrefix(userId: string): string {
   return `entry-draft:v1:${userId}:`;
 }
 
-/** `gameId` is undefined for the draft of "Add past game", of which each group has one. */
-export function useDraftStore(groupId: string, gameId: string | undefined): DraftStore {
+async function readDrafts(storage: KeyValueStorage, prefix: string): Promise<EntryDraft[]> {
+  const keys = await listKeys(storage, prefix);
+  const drafts = await Promise.all(
+    keys.map((key) => readStoredJson(storage, key, entryDraftSchema)),
+  );
+  return drafts.filter((draft) => draft !== null);
+}
+
+export function useDraftStore(groupId: string): DraftStore {
   const { storage } = useServices();
-  const key = `${getUserKeyPrefix(useCurrentUser().id)}${groupId}:${gameId ?? "new"}`;
+  const prefix = `${getUserKeyPrefix(useCurrentUser().id)}${groupId}:`;
   return useMemo(
     () => ({
-      readDraft: () => readStoredJson(storage, key, entryDraftSchema),
-      writeDraft: (draft) => storage.setItem(key, JSON.stringify(draft)),
-      removeDraft: () => storage.removeItem(key).catch(() => undefined),
+      readDrafts: () => readDrafts(storage, prefix).catch(() => []),
+      writeDraft: (draft) =>
+        storage.setItem(
+          `${prefix}${draft.gameId}:${draft.baseWriteId ?? "new"}`,
+          JSON.stringify(draft),
+        ),
+      removeDrafts: (gameId) =>
+        removeKeysWithPrefix(storage, prefix + gameId).catch(() => undefined),
     }),
-    [storage, key],
+    [storage, prefix],
   );
 }
 
-export async function removeUserDrafts(storage: KeyValueStorage, userId: string): Promise<void> {
-  const keys = (await storage.getAllKeys()).filter((key) =>
-    key.startsWith(getUserKeyPrefix(userId)),
-  );
-  await Promise.all(keys.map((key) => storage.removeItem(key)));
+export function removeUserDrafts(storage: KeyValueStorage, userId: string): Promise<void> {
+  return removeKeysWithPrefix(storage, getUserKeyPrefix(userId));
 }

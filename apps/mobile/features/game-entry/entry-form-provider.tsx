@@ -62,8 +62,6 @@ export function EntryFormProvider({ entry, draft, children }: EntryFormProviderP
   }));
 
   useEffect(() => {
-    // A restored draft can hold invalid text, which needs its message before any keystroke.
-    if (entryForm.liveResultStore.getState().hasInvalidField) void entryForm.form.trigger();
     return entryForm.form.subscribe({
       formState: { values: true },
       callback: ({ values }) => {
@@ -74,6 +72,15 @@ export function EntryFormProvider({ entry, draft, children }: EntryFormProviderP
       },
     });
   }, [entryForm, draft, draftStore, formats, showToast, t]);
+
+  // Invalid text can appear without a keystroke: from a draft, or when a hidden field is shown again.
+  const hasInvalidField = useStore(
+    entryForm.liveResultStore,
+    (liveResult) => liveResult.hasInvalidField,
+  );
+  useEffect(() => {
+    if (hasInvalidField) void entryForm.form.trigger();
+  }, [entryForm, hasInvalidField]);
 
   return <EntryFormContext value={entryForm}>{children}</EntryFormContext>;
 }

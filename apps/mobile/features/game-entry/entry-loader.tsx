@@ -1,5 +1,5 @@
 import type { GroupView } from "@potright/client";
-import { type AmountFormat, canEditGames, type Game, isSamePlayerSet } from "@potright/domain";
+import { type AmountFormat, canEditGames, type Game } from "@potright/domain";
 import { randomUUID } from "expo-crypto";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { type ComponentType, useEffect, useMemo, useState } from "react";
@@ -9,35 +9,36 @@ import { getGroupPath } from "../../lib/navigation";
 import { GameNotFoundScreen } from "../games/game-not-found-screen";
 import { useCurrentGroup } from "../groups/current-group";
 import { type DraftStore, type EntryDraft, useDraftStore } from "./entry-draft";
-import { createEntryValues, hasTypedGain } from "./entry-values";
+import { createEntryValues } from "./entry-values";
+import { computeLiveResult } from "./live-result";
+import { findGame, selectDrafts, type SelectedDrafts } from "./select-drafts";
 
 /** What the form edits, as it was when the form opened. Later changes to the group do not affect it. */
-export interface LoadedEntry {
+export interface LoadedEntry extends SelectedDrafts {
   group: GroupView;
   /** Null for a past game that is being added. */
   game: Game | null;
   draftStore: DraftStore;
   initialDraft: EntryDraft;
-  /** What the user typed earlier and has not saved. */
-  storedDraft: EntryDraft | null;
 }
 
-function reconcileDraft(
-  draft: EntryDraft | null,
-  group: GroupView,
-  game: Game | null,
+/** Gives `draft` the identity and start time of the open game, and its running duration. */
+function applyToOpenGame(
+  draft: EntryDraft,
   initialDraft: EntryDraft,
-): EntryDraft | null {
-  if (!draft || !isSamePlayerSet(group.players, Object.keys(draft.values.entries))) return null;
-  // The app can stop between saving a past game and removing its draft.
-  if (!game) return group.getWriteId(draft.gameId) === null ? draft : null;
-  if (game.state === "closed") return draft;
-
-  // The game is still being played until a gain is typed, so its duration keeps growing.
-  const { values } = draft;
-  const { durationMin } =
-    values.isDurationConfirmed || hasTypedGain(values) ? values : initialDraft.values;
-  return { ...initialDraft, values: { ...values, durationMin } };
+  amountFormat: AmountFormat,
+): EntryDraft {
+  const { initialStartedAt, date, time, durationMin } = initialDraft.values;
+  const values =
+    draft.gameId === initialDraft.gameId
+      ? draft.values
+      : { ...draft.values, initialStartedAt, date, time };
+  // One player can cash out hours before the rest, so a single gain does not end the game.
+  const hasEnded =
+    values.isDurationConfirmed ||
+    computeLiveResult(values, amountFormat).isComplete ||
+    Object.values(values.entries).every(({ absent, gain }) => absent || gain !== "");
+  return { ...initialDraft, values: hasEnded ? values : { ...values, durationMin } };
 }
 
 async function loadEntry(
@@ -46,20 +47,26 @@ async function loadEntry(
   draftStore: DraftStore,
   amountFormat: AmountFormat,
 ): Promise<LoadedEntry> {
-  const gameId = game?.id ?? randomUUID();
+  const drafts = selectDrafts(await draftStore.readDrafts(), group, game);
+  const gameId = game?.id ?? drafts.restoredDraft?.gameId ?? randomUUID();
   const initialDraft = {
     gameId,
     baseWriteId: group.getWriteId(gameId),
     values: createEntryValues(group, game, amountFormat, Date.now()),
   };
-  const storedDraft = reconcileDraft(await draftStore.readDraft(), group, game, initialDraft);
-  return { group, game, draftStore, initialDraft, storedDraft };
-}
+  const entry = { group, game, draftStore, initialDraft, ...drafts };
+  if (game?.state !== "open" || !drafts.restoredDraft) return entry;
 
-function findGame(group: GroupView, gameId: string): Game | undefined {
-  return group.openGame?.id === gameId
-    ? group.openGame
-    : group.closedGames.find(({ id }) => id === gameId);
+  const sourceGameId = drafts.restoredDraft.gameId;
+  const restoredDraft = applyToOpenGame(drafts.restoredDraft, initialDraft, amountFormat);
+  if (sourceGameId !== gameId) {
+    // If the copy fails, the source stays and is selected again next time.
+    await draftStore.writeDraft(restoredDraft).then(
+      () => draftStore.removeDrafts(sourceGameId),
+      () => undefined,
+    );
+  }
+  return { ...entry, restoredDraft };
 }
 
 /** Loads the route's game and its stored draft, then renders `form` with them. */
@@ -67,7 +74,7 @@ export function EntryLoader({ form: Form }: { form: ComponentType<{ entry: Loade
   const { gameId } = useLocalSearchParams<{ gameId?: string }>();
   const [group] = useState(useCurrentGroup());
   const [amountFormat] = useState(useFormats());
-  const draftStore = useDraftStore(group.id, gameId);
+  const draftStore = useDraftStore(group.id);
   const game = gameId === undefined ? null : findGame(group, gameId);
   const [entry, setEntry] = useState<LoadedEntry>();
 

@@ -13,6 +13,8 @@ import {
 import { subDays } from "date-fns/subDays";
 import { z } from "zod";
 
+export const MAX_PLAUSIBLE_DURATION_MIN = 16 * 60;
+
 const PAST_GAME_START_HOUR = 20;
 const PAST_GAME_DURATION_MIN = 180;
 

@@ -9,9 +9,9 @@ import { DurationField, DurationQuestion, needsDurationCheck } from "./duration-
 import { EntryFooter } from "./entry-footer";
 import { EntryFormProvider, useEntryForm } from "./entry-form-provider";
 import { EntryLoader, type LoadedEntry } from "./entry-loader";
+import { BetField, CountField } from "./number-fields";
 import { PlayerEntries } from "./player-entries";
 import { SaveGameButton } from "./save-game-button";
-import { BetField, CountField } from "./stake-fields";
 import { StartTimeFields } from "./start-time-fields";
 import { useGainFocus } from "./use-gain-focus";
 
@@ -49,7 +49,7 @@ function EntryFields({ autoFocus }: { autoFocus: boolean }) {
   );
 }
 
-function DraftNotice({ isRestored, onPress }: { isRestored: boolean; onPress: () => void }) {
+function DraftNotice({ kind, onPress }: { kind: "restored" | "offered"; onPress: () => void }) {
   const { t } = useTranslation();
   return (
     <Notice
@@ -57,13 +57,13 @@ function DraftNotice({ isRestored, onPress }: { isRestored: boolean; onPress: ()
         <Button
           fillsRow
           isCompact
-          label={isRestored ? t("entry.discardDraft") : t("entry.restoreDraft")}
+          label={t(`entry.draft.${kind}.action`)}
           onPress={onPress}
           variant="onTint"
         />
       }
       icon={PencilLine}
-      message={isRestored ? t("entry.draftRestored") : t("entry.draftOutdated")}
+      message={t(`entry.draft.${kind}.message`)}
       tone="accent"
     />
   );
@@ -71,39 +71,29 @@ function DraftNotice({ isRestored, onPress }: { isRestored: boolean; onPress: ()
 
 function GameEntry({ entry }: { entry: LoadedEntry }) {
   const { t } = useTranslation();
-  const { group, game, initialDraft } = entry;
-  const [storedDraft, setStoredDraft] = useState(entry.storedDraft);
-  // A draft of an older version of the game is offered instead of being restored.
-  const [isRestored, setIsRestored] = useState(
-    storedDraft?.baseWriteId === initialDraft.baseWriteId,
+  const { group, game, initialDraft, restoredDraft, offeredDraft } = entry;
+  const [source, setSource] = useState<"restoredDraft" | "offeredDraft" | "initialDraft">(
+    "restoredDraft",
   );
-  const draft = storedDraft && isRestored ? storedDraft : initialDraft;
+  const draft = entry[source] ?? initialDraft;
   const isClosingGame = game?.state === "open";
+  const showsDraftNotices = source === "restoredDraft" && !isClosingGame;
+  const saveButton = <SaveGameButton baseWriteId={draft.baseWriteId} entry={entry} />;
 
-  function discardDraft() {
-    void entry.draftStore.removeDraft();
-    setStoredDraft(null);
+  function discardDrafts() {
+    void entry.draftStore.removeDrafts(draft.gameId);
+    setSource("initialDraft");
   }
 
   return (
     <Screen parentPath={getGroupPath(group.id)} title={t(TITLE_KEYS[game?.state ?? "past"])}>
-      <EntryFormProvider
-        draft={draft}
-        entry={entry}
-        key={draft === initialDraft ? "initial" : "stored"}
-      >
-        <FormLayout
-          footer={
-            <EntryFooter
-              saveButton={<SaveGameButton baseWriteId={draft.baseWriteId} entry={entry} />}
-            />
-          }
-        >
-          {storedDraft && !isClosingGame && (
-            <DraftNotice
-              isRestored={isRestored}
-              onPress={isRestored ? discardDraft : () => setIsRestored(true)}
-            />
+      <EntryFormProvider draft={draft} entry={entry} key={source}>
+        <FormLayout footer={<EntryFooter saveButton={saveButton} />}>
+          {showsDraftNotices && restoredDraft && (
+            <DraftNotice kind="restored" onPress={discardDrafts} />
+          )}
+          {showsDraftNotices && offeredDraft && (
+            <DraftNotice kind="offered" onPress={() => setSource("offeredDraft")} />
           )}
           <EntryFields autoFocus={isClosingGame && !needsDurationCheck(draft.values)} />
         </FormLayout>

@@ -1,12 +1,14 @@
-import { Column, Row, Text, Toggle } from "@potright/ui";
+import { Column, FIXED_CONTROL_MAX_FONT_SCALE, Row, Text, Toggle } from "@potright/ui";
 import { useDeferredValue } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { useEntryForm } from "./entry-form-provider";
-import { GAIN_FIELD_WIDTH, PlayerEntryRow } from "./player-entry-row";
+import { PlayerEntryRow } from "./player-entry-row";
 import { GuestRebuyRow } from "./rebuy-row";
 
+const GAIN_FIELD_WIDTH = 96;
 /** As many as fit on a phone. The rest mount after the first frame. */
 const FIRST_FRAME_ROW_COUNT = 8;
 
@@ -14,6 +16,8 @@ export function PlayerEntries({ autoFocusPlayerId }: { autoFocusPlayerId: string
   const { t } = useTranslation();
   const { form, players } = useEntryForm();
   const { field: hasRebuys } = useController({ control: form.control, name: "hasRebuys" });
+  const { fontScale } = useWindowDimensions();
+  const gainFieldWidth = GAIN_FIELD_WIDTH * Math.min(fontScale, FIXED_CONTROL_MAX_FONT_SCALE);
   const rowCount = useDeferredValue(players.length, FIRST_FRAME_ROW_COUNT);
   return (
     <Column marginTop={-8}>
@@ -40,7 +44,7 @@ export function PlayerEntries({ autoFocusPlayerId }: { autoFocusPlayerId: string
           paddingRight={12}
           textAlign="right"
           variant="label"
-          width={GAIN_FIELD_WIDTH}
+          width={gainFieldWidth}
         >
           {t("entry.gain")}
         </Text>
@@ -48,6 +52,7 @@ export function PlayerEntries({ autoFocusPlayerId }: { autoFocusPlayerId: string
       {players.slice(0, rowCount).map((player, index) => (
         <PlayerEntryRow
           autoFocus={player.id === autoFocusPlayerId}
+          gainFieldWidth={gainFieldWidth}
           hasRebuys={hasRebuys.value}
           index={index}
           key={player.id}

@@ -13,11 +13,10 @@ import { RankedChip } from "./ranked-chip";
 import { RebuyRow } from "./rebuy-row";
 import { useGainFocus } from "./use-gain-focus";
 
-export const GAIN_FIELD_WIDTH = 96;
-
 interface PlayerEntryRowProps {
   player: Player;
   index: number;
+  gainFieldWidth: number;
   hasRebuys: boolean;
   autoFocus: boolean;
 }
@@ -25,6 +24,7 @@ interface PlayerEntryRowProps {
 export const PlayerEntryRow = memo(function PlayerEntryRow({
   player,
   index,
+  gainFieldWidth,
   hasRebuys,
   autoFocus,
 }: PlayerEntryRowProps) {
@@ -56,7 +56,7 @@ export const PlayerEntryRow = memo(function PlayerEntryRow({
           onChange={absent.onChange}
           value={absent.value}
         />
-        <Column width={GAIN_FIELD_WIDTH}>
+        <Column width={gainFieldWidth}>
           <NumberInput
             {...getInputProps(gain)}
             autoFocus={autoFocus}

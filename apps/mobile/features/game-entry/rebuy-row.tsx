@@ -11,8 +11,8 @@ import { playHaptic } from "../../platform/haptics";
 import { useEntryForm, useLiveResult } from "./entry-form-provider";
 import { NameAndControls } from "./name-and-controls";
 
-/** A stepper that adds or removes one bet. Without `name` it is a second line of the player's row. */
-export function RebuyRow({ party, name }: { party: Player; name?: string }) {
+/** A stepper that adds or removes one bet. Without `title` it is a second line of the player's row. */
+export function RebuyRow({ party, title }: { party: Player; title?: string }) {
   const { t } = useTranslation();
   const { formatAmountInput, parseAmountInput } = useFormats();
   const controller = useController({
@@ -47,10 +47,10 @@ export function RebuyRow({ party, name }: { party: Player; name?: string }) {
 
   return (
     <Column gap={4}>
-      {name ? (
+      {title ? (
         <NameAndControls
           chip={<PlayerChip color={party.color} name={party.name} rank={null} />}
-          name={name}
+          name={title}
         >
           {stepper}
         </NameAndControls>
@@ -71,5 +71,5 @@ export function RebuyRow({ party, name }: { party: Player; name?: string }) {
 export function GuestRebuyRow() {
   const { t } = useTranslation();
   const hasGuests = useLiveResult(({ amounts }) => amounts.guestCount > 0);
-  return hasGuests ? <RebuyRow name={t("entry.guestRebuy")} party={getGuestsParty(t)} /> : null;
+  return hasGuests ? <RebuyRow title={t("entry.guestRebuy")} party={getGuestsParty(t)} /> : null;
 }

@@ -6,8 +6,8 @@ import { Screen } from "../../components/screen";
 import { getGroupPath, navigateBack } from "../../lib/navigation";
 import { EntryFormProvider, useLiveResult } from "./entry-form-provider";
 import { EntryLoader, type LoadedEntry } from "./entry-loader";
+import { BetField, CountField } from "./number-fields";
 import { GuestRebuyRow, RebuyRow } from "./rebuy-row";
-import { BetField, CountField } from "./stake-fields";
 
 function RebuyHint() {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ function RebuyForm({ entry }: { entry: LoadedEntry }) {
   const { t } = useTranslation();
   const groupPath = getGroupPath(entry.group.id);
   const [draft] = useState(() => {
-    const { values, ...identifiers } = entry.storedDraft ?? entry.initialDraft;
+    const { values, ...identifiers } = entry.restoredDraft ?? entry.initialDraft;
     return { ...identifiers, values: { ...values, hasRebuys: true } };
   });
   const footer = (
@@ -43,7 +43,7 @@ function RebuyForm({ entry }: { entry: LoadedEntry }) {
           <RebuyHint />
           <Column gap={8}>
             {entry.group.players.map((player) => (
-              <RebuyRow key={player.id} name={player.name} party={player} />
+              <RebuyRow key={player.id} title={player.name} party={player} />
             ))}
             <GuestRebuyRow />
           </Column>

@@ -29,7 +29,7 @@ export function SaveGameButton({
     setIsSaved(true);
     playHaptic(computeGameTotals(game).hasError ? "warning" : "success");
     router.dismissTo(getGroupPath(entry.group.id));
-    await entry.draftStore.removeDraft();
+    await entry.draftStore.removeDrafts(game.id);
   }
 
   const [submitForm, isSaving] = useAsyncAction(

@@ -14,14 +14,14 @@ function DeleteGameDialog({ game, onClose }: { game: ClosedGame; onClose: () => 
   const { t } = useTranslation();
   const engine = useSyncEngine();
   const group = useCurrentGroup();
-  const draftStore = useDraftStore(group.id, game.id);
+  const draftStore = useDraftStore(group.id);
   // A version that arrives behind the open dialog was not seen, so it must not be the base.
   const [baseWriteId] = useState(() => group.getWriteId(game.id));
 
   async function deleteGame() {
     await engine.removeGame(group.id, game, baseWriteId);
     navigateBack(getGroupPath(group.id));
-    await draftStore.removeDraft();
+    await draftStore.removeDrafts(game.id);
   }
 
   return (

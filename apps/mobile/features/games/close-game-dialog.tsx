@@ -14,7 +14,7 @@ export function CloseGameDialog({ game, onClose }: { game: OpenGame; onClose: ()
   const { t } = useTranslation();
   const engine = useSyncEngine();
   const group = useCurrentGroup();
-  const draftStore = useDraftStore(group.id, game.id);
+  const draftStore = useDraftStore(group.id);
   const [isDiscarding, setIsDiscarding] = useState(false);
 
   function openEntry() {
@@ -24,7 +24,7 @@ export function CloseGameDialog({ game, onClose }: { game: OpenGame; onClose: ()
 
   async function discardGame() {
     await engine.removeGame(group.id, game, group.getWriteId(game.id));
-    await draftStore.removeDraft();
+    await draftStore.removeDrafts(game.id);
   }
 
   return (

@@ -1,5 +1,5 @@
 import { Dialog } from "@potright/ui";
-import { useNavigation } from "expo-router";
+import { useIsFocused, useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,6 +14,8 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
   const closeDialog = () => setBlockedAction(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
 
+  // A start link can open a group over this screen, after its attempt to close it was blocked.
+  if (!useIsFocused() && blockedAction) closeDialog();
   if (!blockedAction) return null;
   return (
     <Dialog onClose={closeDialog} title={t("groups.editor.discardTitle")}>

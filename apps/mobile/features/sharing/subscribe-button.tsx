@@ -17,7 +17,7 @@ function SubscribeDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const engine = useSyncEngine();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { shareCode: "" },
     resolver: zodResolver(subscribeRequestSchema),
   });
@@ -35,7 +35,11 @@ function SubscribeDialog({ onClose }: { onClose: () => void }) {
   );
 
   return (
-    <Dialog onClose={onClose} title={t("sharing.subscribeTitle")}>
+    <Dialog
+      onClose={onClose}
+      onShow={() => setFocus("shareCode")}
+      title={t("sharing.subscribeTitle")}
+    >
       <Text color="textMuted">{t("sharing.subscribeHint")}</Text>
       <Field
         error={error?.type === "server" ? error.message : translateFieldError(t, error)}
@@ -44,7 +48,6 @@ function SubscribeDialog({ onClose }: { onClose: () => void }) {
         <Input
           {...getInputProps(controller)}
           autoCapitalize="characters"
-          autoFocus
           label={t("sharing.code")}
           onSubmitEditing={() => submitCode()}
           returnKeyType="go"

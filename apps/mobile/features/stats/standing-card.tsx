@@ -71,9 +71,7 @@ export const StandingCard = memo(function StandingCard({ party, standing }: Stan
           <PlayerChip color={party.color} name={party.name} rank={rank} />
           <Column flex={1}>
             <Row columnGap={8} flexWrap="wrap" justifyContent="space-between">
-              <Text maxWidth="100%" variant="rowTitle">
-                {party.name}
-              </Text>
+              <Text variant="rowTitle">{party.name}</Text>
               <BalanceText balance={total} variant="figure" />
             </Row>
             <Text color="textMuted" variant="caption">

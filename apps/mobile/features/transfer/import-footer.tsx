@@ -1,11 +1,10 @@
 import { useSyncEngine, useSyncStatus } from "@potright/client";
 import type { GroupImport } from "@potright/domain";
 import { Button, Column, FieldError, FooterBar, ProgressBar, Text, useToast } from "@potright/ui";
-import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getGroupPath } from "../../lib/navigation";
+import { resetToGroup } from "../../lib/navigation";
 import { useAsyncAction } from "../../lib/use-async-action";
 import { playHaptic } from "../../platform/haptics";
 import { waitForPaint } from "./progress-reporter";
@@ -24,9 +23,7 @@ export function ImportFooter({ content }: { content: GroupImport }) {
   function finishImport(groupId: string, message: string) {
     playHaptic("success");
     showToast("success", message);
-    if (!mountedRef.current) return;
-    router.dismissTo("/");
-    router.push(getGroupPath(groupId));
+    if (mountedRef.current) resetToGroup(groupId);
   }
 
   function showError(message: string) {

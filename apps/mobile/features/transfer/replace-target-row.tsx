@@ -22,7 +22,7 @@ export function ReplaceTargetRow({
             {isSuggested && <Badge label={t("transfer.replace.suggested")} tone="accent" />}
             <Text
               color={hasSamePlayerCount ? "text" : "textMuted"}
-              maxWidth="100%"
+
               variant="strong"
             >
               {group.name}

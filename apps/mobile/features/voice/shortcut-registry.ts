@@ -8,10 +8,10 @@ import type { VoiceShortcuts } from "../../services/voice-shortcuts";
 
 const STORAGE_KEY = "voice-shortcuts:v1";
 
-/** Keyed by group id. */
+/** Keyed by group id. `name` is null for a removed shortcut, which returns with its group. */
 const registrationsSchema = z.record(
   z.string(),
-  z.object({ name: z.string(), isSuggestionDismissed: z.boolean() }),
+  z.object({ name: z.string().nullable(), isSuggestionDismissed: z.boolean() }),
 );
 
 type Registrations = z.infer<typeof registrationsSchema>;
@@ -25,7 +25,7 @@ interface NamedGroup {
 export interface ShortcutRegistry {
   registrationStore: Store<Registrations>;
   registerGroup: (group: NamedGroup, isUserAction: boolean) => Promise<void>;
-  /** Renames or removes every shortcut that no longer matches an editable group in `groups`. */
+  /** Renames, removes or restores shortcuts so that they match the editable `groups`. */
   reconcileGroups: (groups: readonly (NamedGroup & { role: Role })[]) => Promise<void>;
   dismissSuggestion: (groupId: string) => Promise<void>;
 }
@@ -71,13 +71,13 @@ export function createShortcutRegistry(
       enqueueUpdate((registrations) => addRegistration(registrations, group, isUserAction)),
     reconcileGroups: (groups) =>
       enqueueUpdate(async (registrations) => {
-        for (const [groupId, { name }] of Object.entries(registrations)) {
+        for (const [groupId, registration] of Object.entries(registrations)) {
           const group = groups.find(({ id, role }) => id === groupId && canEditGames(role));
-          if (!group) {
-            await voiceShortcuts.remove(groupId);
-            delete registrations[groupId];
-          } else if (group.name !== name) {
+          if (group && group.name !== registration.name) {
             await addRegistration(registrations, group, false);
+          } else if (!group && registration.name !== null) {
+            await voiceShortcuts.remove(groupId);
+            registrations[groupId] = { ...registration, name: null };
           }
         }
       }),

@@ -1,11 +1,10 @@
 import { type SyncEngine, useSyncEngine } from "@potright/client";
 import { useToast } from "@potright/ui";
 import { randomUUID } from "expo-crypto";
-import { router } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getGroupPath } from "../../lib/navigation";
+import { resetToGroup } from "../../lib/navigation";
 import { playHaptic } from "../../platform/haptics";
 import { decideStartLink, type StartDecision } from "./decide-start-link";
 import type { StartLink } from "./start-link";
@@ -35,11 +34,6 @@ async function resolveStartLink(engine: SyncEngine, link: StartLink): Promise<St
   return decideStartLink(link, engine.getSnapshot().groups, receivedAtMs);
 }
 
-function openGroup(groupId: string) {
-  router.dismissTo("/");
-  router.push(getGroupPath(groupId));
-}
-
 /** Carries out start links. It is mounted only once the session, the cache and the navigator are ready. */
 export function StartLinkHandler() {
   const { t } = useTranslation();
@@ -54,7 +48,7 @@ export function StartLinkHandler() {
   }
 
   async function applyDecision(decision: StartDecision) {
-    if ("group" in decision) openGroup(decision.group.id);
+    if ("group" in decision) resetToGroup(decision.group.id);
     switch (decision.action) {
       case "ignore":
         return;

@@ -18,7 +18,11 @@ export function StartPromptDialog({ prompt: { group }, onStart, onClose }: Start
   const { t } = useTranslation();
   const editableGroups = useGroups().filter(({ role }) => canEditGames(role));
   return (
-    <Dialog onClose={onClose} title={group ? t("voice.confirmTitle") : t("voice.chooseTitle")}>
+    <Dialog
+      canOverlapDialog
+      onClose={onClose}
+      title={group ? t("voice.confirmTitle") : t("voice.chooseTitle")}
+    >
       {group && <Text color="textMuted">{t("voice.confirmMessage", { name: group.name })}</Text>}
       <Column gap={8}>
         {group ? (

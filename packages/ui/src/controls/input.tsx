@@ -35,7 +35,7 @@ export function Input({
   const { boxStyle, textStyle } = useInputStyle({ isFocused, isInvalid, isDisabled });
   return (
     <View style={[boxStyle, { alignItems: "center", flexDirection: "row" }]}>
-      {leading}
+      {leading && <View style={{ zIndex: 1 }}>{leading}</View>}
       <TextInput
         aria-disabled={isDisabled}
         aria-invalid={isInvalid}

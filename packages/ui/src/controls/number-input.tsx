@@ -1,26 +1,37 @@
+import { useComposedRefs } from "@tamagui/core";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import { Platform } from "react-native";
+import { useRef } from "react";
+import { Platform, type TextInput } from "react-native";
 
 import { IconButton } from "./icon-button";
 import { Input, type InputProps } from "./input";
 
-const IS_WEB = Platform.OS === "web";
 const FULL_SIZE_MAX_LENGTH = 6;
 
 /** Opens the decimal pad, selects its content on focus, and shrinks a long number to fit. */
-export function NumberInput({ leading, onFocus, ...props }: InputProps) {
+export function NumberInput({ leading, onFocus, ref, ...props }: InputProps) {
   const isLong = props.value.length > FULL_SIZE_MAX_LENGTH;
+  const inputRef = useRef<TextInput>(null);
+
+  // selectTextOnFocus acts at the next layout on Android and after a timeout on the web. It would
+  // select digits typed in the meantime, and the following digit would replace them.
+  function selectText() {
+    const input = inputRef.current;
+    if (Platform.OS === "android") input?.setSelection(0, props.value.length);
+    if (Platform.OS === "web" && input instanceof HTMLInputElement) input.select();
+  }
+
   return (
     <Input
       inputMode="decimal"
       leading={leading}
       onFocus={(event) => {
-        if (IS_WEB && event.target instanceof HTMLInputElement) event.target.select();
+        selectText();
         onFocus?.(event);
       }}
-      // react-native-web selects after a timeout, by which time a first digit can have been typed.
-      selectTextOnFocus={!IS_WEB}
+      ref={useComposedRefs(inputRef, ref)}
+      selectTextOnFocus={Platform.OS === "ios"}
       style={[
         { fontSize: 17, fontVariant: ["tabular-nums"], textAlign: leading ? "center" : "right" },
         isLong && { fontSize: 12, paddingHorizontal: leading ? 0 : 4 },

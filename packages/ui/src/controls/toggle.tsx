@@ -33,7 +33,8 @@ export function Toggle({ label, caption, value, onChange }: ToggleProps) {
         </Text>
       )}
       <Switch
-        aria-label={label}
+        // Switch does not map aria-label to its native view.
+        accessibilityLabel={label}
         ios_backgroundColor={colors.fieldBorder}
         onValueChange={onChange}
         style={{ alignSelf: "center" }}

@@ -6,15 +6,15 @@ import type { DurationInputProps } from "./picker-props";
 /** The platform's pickers end at 23:59, so a longer duration opens at that value. */
 export function DurationInput({
   label,
-  valueMin,
+  totalMinutes,
   formatValue,
   doneLabel,
   onChange,
 }: DurationInputProps) {
-  const pickerDate = new Date(Math.min(valueMin, minutesInDay - 1) * millisecondsInMinute);
+  const pickerDate = new Date(Math.min(totalMinutes, minutesInDay - 1) * millisecondsInMinute);
   return (
     <DateTimeInput
-      formatValue={() => formatValue(valueMin)}
+      formatValue={() => formatValue(totalMinutes)}
       doneLabel={doneLabel}
       label={label}
       mode="duration"

@@ -44,14 +44,14 @@ function UnitSelect({ unit, optionCount, value, onChange }: UnitSelectProps) {
 /** Browsers have no duration input, so this uses one native select per unit. */
 export function DurationInput({
   label,
-  valueMin,
+  totalMinutes,
   hourUnit,
   minuteUnit,
   onChange,
 }: DurationInputProps) {
   const { boxStyle } = useInputStyle();
-  const hours = Math.floor(valueMin / minutesInHour);
-  const minutes = valueMin % minutesInHour;
+  const hours = Math.floor(totalMinutes / minutesInHour);
+  const minutes = totalMinutes % minutesInHour;
   return (
     <div
       aria-label={label}

@@ -12,9 +12,9 @@ export interface DateTimeInputProps {
 }
 
 export interface DurationInputProps extends Pick<DateTimeInputProps, "label" | "doneLabel"> {
-  valueMin: number;
-  formatValue: (valueMin: number) => string;
+  totalMinutes: number;
+  formatValue: (totalMinutes: number) => string;
   hourUnit: { label: string; symbol: string };
   minuteUnit: { label: string; symbol: string };
-  onChange: (valueMin: number) => void;
+  onChange: (totalMinutes: number) => void;
 }
