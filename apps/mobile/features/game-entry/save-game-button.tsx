@@ -32,8 +32,9 @@ export function SaveGameButton({
     await entry.draftStore.removeDrafts(game.id);
   }
 
-  const [submitForm, isSaving] = useAsyncAction(
+  const [submitForm] = useAsyncAction(
     async () => {
+      if (isSaved) return undefined;
       // handleSubmit would re-render every field just before the screen closes.
       const parsed = schema.safeParse(form.getValues());
       if (parsed.success) return saveGame(parsed.data);
@@ -43,5 +44,5 @@ export function SaveGameButton({
     { fallbackMessage: t("errors.storage") },
   );
 
-  return <Button isBusy={isSaving || isSaved} label={t("common.save")} onPress={submitForm} />;
+  return <Button label={t("common.save")} onPress={submitForm} />;
 }

@@ -5,7 +5,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import Spade from "lucide-react-native/icons/spade";
 import { useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
+import { FlatList, Platform } from "react-native";
 
 import { getGroupPath } from "../../lib/navigation";
 import { useCurrentGroup } from "../groups/current-group";
@@ -67,6 +67,16 @@ function NoGames() {
 
 const LIST_CONTENT_STYLE = { ...COLUMN_STYLE, flexGrow: 1, paddingBottom: 8 };
 
+const USUAL_ROW_HEIGHT = 75;
+
+/**
+ * A browser reports no layout for a row that only moved, and a height of 0 for one on a covered
+ * screen. With measured rows the list would re-render without end, so the web estimates them.
+ */
+function estimateRowLayout(_games: unknown, index: number) {
+  return { index, length: USUAL_ROW_HEIGHT, offset: index * USUAL_ROW_HEIGHT };
+}
+
 export function GamesScreen() {
   const { id, players, openGame, closedGames } = useCurrentGroup();
   const listRef = useRef<FlatList<ClosedGame>>(null);
@@ -86,12 +96,13 @@ export function GamesScreen() {
     <FlatList
       contentContainerStyle={LIST_CONTENT_STYLE}
       data={closedGames}
+      getItemLayout={Platform.OS === "web" ? estimateRowLayout : undefined}
       ListEmptyComponent={openGame ? null : NoGames}
       ListHeaderComponent={GamesHeader}
       maxToRenderPerBatch={5}
       ref={listRef}
       renderItem={renderGame}
-      windowSize={5}
+      windowSize={4}
     />
   );
 }
