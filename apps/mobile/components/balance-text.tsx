@@ -16,13 +16,7 @@ interface BalanceTextProps {
 export function BalanceText({ balance, variant }: BalanceTextProps) {
   const { formatAmount } = useFormats();
   return (
-    <Text
-      color={getBalanceColor(balance)}
-      flexShrink={0}
-      tabular
-      variant={variant}
-      whiteSpace="nowrap"
-    >
+    <Text color={getBalanceColor(balance)} flexShrink={0} tabular variant={variant}>
       {formatAmount(balance)}
     </Text>
   );

@@ -1,23 +1,35 @@
+import type { Cents } from "@potright/domain";
 import { Column, Row, Text } from "@potright/ui";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 
+import { BalanceText } from "../../components/balance-text";
+import { useFormats } from "../../lib/formats";
+
 const CHIP_AND_GAP_WIDTH = 48;
 const AVERAGE_CHARACTER_WIDTH = 9;
+const BALANCE_WIDTH_RATIO = 0.85;
 
 interface NameAndControlsProps {
   chip: ReactNode;
   name: string;
   isMuted?: boolean;
   /** Shown under the name. */
-  detail?: ReactNode;
+  balance?: Cents;
   children: ReactNode;
 }
 
 /** Puts the controls beside the name, or under it when the name would not fit on two lines. */
-export function NameAndControls({ chip, name, isMuted, detail, children }: NameAndControlsProps) {
+export function NameAndControls({ chip, name, isMuted, balance, children }: NameAndControlsProps) {
   const { fontScale } = useWindowDimensions();
-  const lineLength = Math.max(name.length / 2, ...name.split(" ").map((word) => word.length));
+  const { formatAmount } = useFormats();
+  const balanceLength =
+    balance === undefined ? 0 : formatAmount(balance).length * BALANCE_WIDTH_RATIO;
+  const lineLength = Math.max(
+    balanceLength,
+    name.length / 2,
+    ...name.split(" ").map((word) => word.length),
+  );
   return (
     <Row columnGap={8} flexWrap="wrap" justifyContent="flex-end" rowGap={2}>
       <Row
@@ -31,7 +43,7 @@ export function NameAndControls({ chip, name, isMuted, detail, children }: NameA
           <Text color={isMuted ? "textMuted" : "text"} variant="strong">
             {name}
           </Text>
-          {detail}
+          {balance !== undefined && <BalanceText balance={balance} variant="label" />}
         </Column>
       </Row>
       <Row gap={8}>{children}</Row>

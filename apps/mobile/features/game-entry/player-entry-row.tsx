@@ -4,7 +4,6 @@ import { memo } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { BalanceText } from "../../components/balance-text";
 import { translateFieldError } from "../../lib/error-messages";
 import { getInputProps } from "../../lib/input-props";
 import { useEntryForm, useLiveResult } from "./entry-form-provider";
@@ -47,7 +46,7 @@ export const PlayerEntryRow = memo(function PlayerEntryRow({
     <Column borderTopColor="border" borderTopWidth={1} gap={4} paddingVertical={6}>
       <NameAndControls
         chip={<RankedChip hasGain={hasGain} player={player} />}
-        detail={balance !== undefined && <BalanceText balance={balance} variant="label" />}
+        balance={balance}
         isMuted={!isPresent}
         name={player.name}
       >
