@@ -48,8 +48,8 @@ export function Button({
       aria-busy={isBusy}
       aria-label={label}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
-      style={{ flexGrow: fillsRow ? 1 : 0, maxWidth: "100%" }}
+      onPress={onPress}
+      style={{ borderRadius: CONTROL_RADIUS, flexGrow: fillsRow ? 1 : 0, maxWidth: "100%" }}
     >
       <Row
         backgroundColor={background}

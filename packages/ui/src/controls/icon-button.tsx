@@ -26,7 +26,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={{
         alignItems: "center",
         backgroundColor: isPrimary ? colors.action : undefined,

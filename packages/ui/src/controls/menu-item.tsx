@@ -14,7 +14,7 @@ interface MenuItemProps {
 
 export function MenuItem({ label, description, icon, onPress, isDestructive }: MenuItemProps) {
   return (
-    <Touchable onPress={() => onPress()}>
+    <Touchable onPress={onPress}>
       <Row gap={14} minHeight={CONTROL_HEIGHT} paddingVertical={6}>
         <Icon color={isDestructive ? "negative" : "textMuted"} source={icon} />
         <Column flex={1}>

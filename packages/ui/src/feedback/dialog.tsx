@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useDoubleTapGuard } from "../controls/use-double-tap-guard";
 import { Text } from "../display/text";
 import { KeyboardAvoidingView } from "../layout/keyboard";
 import { Card, Column } from "../layout/stacks";
@@ -23,6 +24,7 @@ interface DialogProps {
  */
 export function Dialog({ title, onClose, onShow, canOverlapDialog, children }: DialogProps) {
   const insets = useSafeAreaInsets();
+  const backdropHandlers = useDoubleTapGuard(onClose);
   const overlay = (
     <KeyboardAvoidingView
       behavior="padding"
@@ -58,7 +60,7 @@ export function Dialog({ title, onClose, onShow, canOverlapDialog, children }: D
         </Card>
         <Pressable
           accessible={false}
-          onPress={onClose}
+          {...backdropHandlers}
           style={StyleSheet.absoluteFill}
           tabIndex={-1}
         />

@@ -2,6 +2,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
 import { createContext, type ReactNode, use, useCallback, useEffect, useState } from "react";
+import { Pressable } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "../display/icon";
@@ -9,6 +10,9 @@ import { Text } from "../display/text";
 import { Column, Row } from "../layout/stacks";
 import { CARD_RADIUS, CONTROL_HEIGHT } from "../theme/metrics";
 import { useAnnouncement } from "./use-announcement";
+
+/** Keeps the header's buttons uncovered. */
+const TOAST_OFFSET = 60;
 
 const TOAST_KINDS = {
   info: { icon: Info, color: "accent", durationMs: 4500 },
@@ -26,37 +30,41 @@ interface ToastContent {
 
 const ToastContext = createContext<ShowToast | null>(null);
 
-function Toast({ kind, message }: ToastContent) {
+function Toast({ kind, message, onDismiss }: ToastContent & { onDismiss: () => void }) {
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
   return (
-    // Taps pass through to the header underneath.
     <Column
       alignItems="center"
       left={12}
-      pointerEvents="none"
+      pointerEvents="box-none"
       position="absolute"
       right={12}
-      top={insets.top + 4}
+      top={insets.top + TOAST_OFFSET}
       zIndex={10}
     >
-      <Row
-        backgroundColor="surfaceRaised"
-        borderRadius={CARD_RADIUS}
-        boxShadow="0 4px 20px rgba(0, 0, 0, 0.22)"
-        gap={10}
-        maxWidth={576}
-        minHeight={CONTROL_HEIGHT}
-        paddingHorizontal={16}
-        paddingVertical={10}
-        role="alert"
-        width="100%"
+      <Pressable
+        accessible={false}
+        onPress={onDismiss}
+        style={{ maxWidth: 576, width: "100%" }}
+        tabIndex={-1}
       >
-        <Icon color={TOAST_KINDS[kind].color} source={TOAST_KINDS[kind].icon} />
-        <Text flex={1} variant="strong">
-          {message}
-        </Text>
-      </Row>
+        <Row
+          backgroundColor="surfaceRaised"
+          borderRadius={CARD_RADIUS}
+          boxShadow="0 4px 20px rgba(0, 0, 0, 0.22)"
+          gap={10}
+          minHeight={CONTROL_HEIGHT}
+          paddingHorizontal={16}
+          paddingVertical={10}
+          role="alert"
+        >
+          <Icon color={TOAST_KINDS[kind].color} source={TOAST_KINDS[kind].icon} />
+          <Text flex={1} variant="strong">
+            {message}
+          </Text>
+        </Row>
+      </Pressable>
     </Column>
   );
 }
@@ -74,7 +82,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && <Toast key={toast.message} {...toast} />}
+      {toast && <Toast key={toast.message} onDismiss={() => setToast(null)} {...toast} />}
     </ToastContext>
   );
 }

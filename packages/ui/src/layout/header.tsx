@@ -21,10 +21,11 @@ export function Header({ title, subtitle, backButton, actions }: HeaderProps) {
       minHeight={backButton ? 56 : 72}
       paddingLeft={backButton ? 4 : SCREEN_PADDING}
       paddingRight={SCREEN_PADDING}
+      paddingVertical={6}
       width="100%"
     >
       {backButton}
-      <Column flex={1}>
+      <Column flex={1} paddingVertical={2}>
         <Text
           aria-level={1}
           maxFontSizeMultiplier={FIXED_CONTROL_MAX_FONT_SCALE}

@@ -13,7 +13,7 @@ export function DateTimeInput({ label, mode, value, isInvalid, onChange }: DateT
         ...boxStyle,
         ...textStyle,
         boxSizing: "border-box",
-        fontSize: 15,
+        fontSize: 14,
         padding: "0 0 0 10px",
         width: "100%",
       }}

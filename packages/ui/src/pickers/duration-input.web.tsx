@@ -25,7 +25,7 @@ function UnitSelect({ unit, optionCount, value, onChange }: UnitSelectProps) {
         appearance: "none",
         borderWidth: 0,
         flex: "auto",
-        fontSize: 15,
+        fontSize: 14,
         minHeight: 0,
         padding: 0,
         textAlign: "center",
