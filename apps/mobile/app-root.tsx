@@ -2,12 +2,15 @@ import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { type ReactNode, useState } from "react";
 import { Platform } from "react-native";
+import { z } from "zod";
 
 import { AppProviders } from "./features/shell/app-providers";
 import { routeContext } from "./route-context";
 import type { AppServices } from "./services/app-services";
 
 void preventAutoHideAsync();
+// The web app's content security policy forbids the eval with which Zod compiles schemas.
+z.config({ jitless: true });
 
 interface AppRootProps {
   services: AppServices;

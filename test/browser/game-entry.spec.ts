@@ -143,6 +143,7 @@ test("rebuys noted during the game reach the entry, the payments and the shared 
   await pressButton(page, "Add a rebuy for Ben");
   await pressButton(page, "Add a rebuy for Ben");
   await pressButton(page, "Done");
+  await expect(getVisibleText(page, "40 in rebuys noted")).toBeVisible();
 
   await closeOpenGame(page);
   await expect(getField(page, "Rebuy for Ben")).toHaveValue("40");
@@ -156,4 +157,14 @@ test("rebuys noted during the game reach the entry, the payments and the shared 
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
     "1. Ann: 60\n2. Ben: −60\n\nWho pays whom\nBen pays Ann: 60",
   );
+});
+
+test("the second click of a double click on Save does not reach the tab under it", async ({
+  page,
+}) => {
+  await setUpGroup(page);
+  await startAndCloseGame(page);
+  await getButton(page, "Save").dblclick({ delay: 150 });
+  await expect(getGameRows(page)).toHaveCount(1);
+  await expect(page.getByRole("tab", { selected: true })).toHaveText("Games");
 });

@@ -141,3 +141,30 @@ describe("a rebuy noted in a game that another phone's start displaced", () => {
     expect(screen.queryByLabelText("Rebuy for Ann")).toBeNull();
   });
 });
+
+test("an open form says that the game changed on another device", async () => {
+  await closeGameElsewhere(await setUpEntry());
+  expect(screen.getByText("This game has just changed on another device")).toBeOnTheScreen();
+});
+
+test("an overwritten result is dismissed only after a confirmation", async () => {
+  const context = await setUpEntry();
+  await closeGameElsewhere(context);
+  await pressButton("Save");
+  await pressButton("Dismiss");
+  expect(screen.getByText("A result was overwritten")).toBeOnTheScreen();
+  await pressButton("Discard");
+  expect(screen.queryByText("A result was overwritten")).toBeNull();
+});
+
+test("rebuys noted here are restored on top of a result saved elsewhere", async () => {
+  const context = await setUpGroup({ games: [buildOpenGame()] });
+  await pressButton("Note a rebuy");
+  await fillField("Rebuy for Ann", "5");
+  await pressButton("Done");
+  await closeGameElsewhere(context);
+  await editFirstGame();
+  await pressButton("Restore what I typed");
+  expect(screen.getByLabelText("Rebuy for Ann")).toHaveDisplayValue("5");
+  expect(screen.getByLabelText("Gain for Ben")).toHaveDisplayValue("7");
+});

@@ -67,3 +67,9 @@ test.each([
   await closeOpenGame();
   expect(screen.getByRole("button", { name: "Duration" })).toHaveTextContent(expected);
 });
+
+test("a date in the future gets a warning", async () => {
+  await setUpEntry();
+  await pickValue("Date", "2072-01-01T12:00:00Z");
+  expect(screen.getByText("This date is in the future")).toBeOnTheScreen();
+});

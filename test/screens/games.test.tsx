@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Share } from "react-native";
 
 import { buildClosedGame, buildGroup, buildOpenGame } from "../api/helpers/builders";
@@ -60,3 +60,24 @@ test.each([
   const restrictedItems = ["Edit group", "Share", "Add past game", "Delete group", "Leave group"];
   expect(restrictedItems.filter((label) => screen.queryByText(label))).toEqual(expected);
 });
+
+test.each([
+  [150, ["open"]],
+  [600, ["discarded"]],
+])(
+  "a tap on a confirm button %i ms after the tap that showed it leaves the game %j",
+  async (delayMs, expected) => {
+    const { readServerGames } = await setUpGroup({ games: [buildOpenGame()] });
+    await pressButton(/^Game in progress/);
+    for (const [name, timestamp] of [
+      ["Discard game", 1000],
+      ["Discard", 1000 + delayMs],
+    ]) {
+      fireEvent(screen.getByRole("button", { name }), "pressIn", {
+        nativeEvent: { pageX: 200, pageY: 500, timestamp },
+      });
+      await pressButton(name);
+    }
+    expect((await readServerGames()).map((game) => game.state)).toEqual(expected);
+  },
+);

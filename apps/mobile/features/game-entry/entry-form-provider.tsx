@@ -11,10 +11,10 @@ import { createInputList, type InputList } from "../../lib/input-list";
 import { createRequiredContext } from "../../lib/required-context";
 import { createStore, type Store, useStore } from "../../lib/store";
 import type { EntryDraft } from "./entry-draft";
-import type { LoadedEntry } from "./entry-loader";
 import { createEntrySchema } from "./entry-schema";
 import type { EntryValues } from "./entry-values";
 import { computeLiveResult, type LiveResult } from "./live-result";
+import type { LoadedEntry } from "./load-entry";
 
 interface EntryForm {
   form: UseFormReturn<EntryValues, unknown, ClosedGame>;
@@ -22,8 +22,10 @@ interface EntryForm {
   players: readonly Player[];
   gainInputs: InputList;
   liveResultStore: Store<LiveResult>;
-  /** The player whose gain field had the focus last. */
+  /** The player of the field that had the focus last, or null if that field is nobody's gain. */
   focusedPlayerStore: Store<Player | null>;
+  /** True from the tap on Save. It stays true while the screen animates out, unless the save fails. */
+  submittedStore: Store<boolean>;
 }
 
 const [EntryFormContext, useEntryForm] = createRequiredContext<EntryForm>("EntryFormContext");
@@ -59,6 +61,7 @@ export function EntryFormProvider({ entry, draft, children }: EntryFormProviderP
     gainInputs: createInputList(),
     liveResultStore: createStore(computeLiveResult(draft.values, formats)),
     focusedPlayerStore: createStore<Player | null>(null),
+    submittedStore: createStore(false),
   }));
 
   useEffect(() => {

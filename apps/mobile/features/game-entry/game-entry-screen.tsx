@@ -5,10 +5,12 @@ import { useTranslation } from "react-i18next";
 
 import { Screen } from "../../components/screen";
 import { getGroupPath } from "../../lib/navigation";
+import { ConflictBanner } from "./conflict-banner";
 import { DurationField, DurationQuestion, needsDurationCheck } from "./duration-field";
 import { EntryFooter } from "./entry-footer";
 import { EntryFormProvider, useEntryForm } from "./entry-form-provider";
-import { EntryLoader, type LoadedEntry } from "./entry-loader";
+import { EntryLoader } from "./entry-loader";
+import type { LoadedEntry } from "./load-entry";
 import { BetField, CountField } from "./number-fields";
 import { PlayerEntries } from "./player-entries";
 import { SaveGameButton } from "./save-game-button";
@@ -88,6 +90,7 @@ function GameEntry({ entry }: { entry: LoadedEntry }) {
   return (
     <Screen parentPath={getGroupPath(group.id)} title={t(TITLE_KEYS[game?.state ?? "past"])}>
       <EntryFormProvider draft={draft} entry={entry} key={source}>
+        <ConflictBanner initialDraft={initialDraft} />
         <FormLayout footer={<EntryFooter saveButton={saveButton} />}>
           {showsDraftNotices && restoredDraft && (
             <DraftNotice kind="restored" onPress={discardDrafts} />

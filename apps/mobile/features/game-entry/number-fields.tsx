@@ -15,22 +15,30 @@ const COUNT_FIELDS = {
 
 export function CountField({ name }: { name: keyof typeof COUNT_FIELDS }) {
   const { t } = useTranslation();
-  const controller = useController({ control: useEntryForm().form.control, name });
+  const { form, focusedPlayerStore } = useEntryForm();
+  const controller = useController({ control: form.control, name });
   const { labelKey, range } = COUNT_FIELDS[name];
   return (
     <GridField error={translateFieldError(t, controller.fieldState.error)} label={t(labelKey)}>
-      <CountStepper {...getInputProps(controller)} label={t(labelKey)} range={range} />
+      <CountStepper
+        {...getInputProps(controller)}
+        onFocus={() => focusedPlayerStore.setState(null)}
+        label={t(labelKey)}
+        range={range}
+      />
     </GridField>
   );
 }
 
 export function BetField({ autoFocus, onNext }: { autoFocus?: boolean; onNext?: () => void }) {
   const { t } = useTranslation();
-  const controller = useController({ control: useEntryForm().form.control, name: "betPerPlayer" });
+  const { form, focusedPlayerStore } = useEntryForm();
+  const controller = useController({ control: form.control, name: "betPerPlayer" });
   return (
     <GridField error={translateFieldError(t, controller.fieldState.error)} label={t("entry.bet")}>
       <NumberInput
         {...getInputProps(controller)}
+        onFocus={() => focusedPlayerStore.setState(null)}
         autoFocus={autoFocus}
         label={t("entry.bet")}
         onNext={onNext}

@@ -38,8 +38,10 @@ export const PlayerEntryRow = memo(function PlayerEntryRow({
   const isPresent = !absent.value;
   const error = isPresent ? gain.fieldState.error : undefined;
   const hasGain = isPresent && gain.field.value !== "" && !error;
-  const balance = useLiveResult(({ result }) =>
-    hasGain ? result.entries.find(({ playerId }) => playerId === player.id)?.balance : undefined,
+  const balance = useLiveResult(({ result, isComplete }) =>
+    hasGain || (isComplete && isPresent && !error)
+      ? result.entries.find(({ playerId }) => playerId === player.id)?.balance
+      : undefined,
   );
 
   return (

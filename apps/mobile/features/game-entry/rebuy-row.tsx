@@ -15,8 +15,9 @@ import { NameAndControls } from "./name-and-controls";
 export function RebuyRow({ party, title }: { party: Player; title?: string }) {
   const { t } = useTranslation();
   const { formatAmountInput, parseAmountInput } = useFormats();
+  const { form, focusedPlayerStore } = useEntryForm();
   const controller = useController({
-    control: useEntryForm().form.control,
+    control: form.control,
     name: party.id === GUESTS_ID ? "guestRebuy" : `entries.${party.id}.rebuy`,
   });
   const bet = useLiveResult(({ amounts }) => amounts.betPerPlayer);
@@ -34,6 +35,7 @@ export function RebuyRow({ party, title }: { party: Player; title?: string }) {
     <Column width={152}>
       <Stepper
         {...getInputProps(controller)}
+        onFocus={() => focusedPlayerStore.setState(null)}
         canDecrease={canStep && rebuy > 0}
         canIncrease={canStep && rebuy + bet <= LIMITS.maxAmountCents}
         decreaseLabel={t("entry.removeRebuy", { name: party.name })}

@@ -5,7 +5,8 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "../../components/screen";
 import { getGroupPath, navigateBack } from "../../lib/navigation";
 import { EntryFormProvider, useLiveResult } from "./entry-form-provider";
-import { EntryLoader, type LoadedEntry } from "./entry-loader";
+import { EntryLoader } from "./entry-loader";
+import type { LoadedEntry } from "./load-entry";
 import { BetField, CountField } from "./number-fields";
 import { GuestRebuyRow, RebuyRow } from "./rebuy-row";
 

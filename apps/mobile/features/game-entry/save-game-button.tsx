@@ -1,15 +1,13 @@
 import { useSyncEngine } from "@potright/client";
 import { type ClosedGame, computeGameTotals } from "@potright/domain";
-import { Button } from "@potright/ui";
+import { Button, useToast } from "@potright/ui";
 import { router } from "expo-router";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getGroupPath } from "../../lib/navigation";
-import { useAsyncAction } from "../../lib/use-async-action";
 import { playHaptic } from "../../platform/haptics";
 import { useEntryForm } from "./entry-form-provider";
-import type { LoadedEntry } from "./entry-loader";
+import type { LoadedEntry } from "./load-entry";
 
 export function SaveGameButton({
   entry,
@@ -19,30 +17,36 @@ export function SaveGameButton({
   baseWriteId: string | null;
 }) {
   const { t } = useTranslation();
+  const showToast = useToast();
   const engine = useSyncEngine();
-  const { form, schema } = useEntryForm();
-  // The screen stays tappable while it animates out.
-  const [isSaved, setIsSaved] = useState(false);
+  const { form, schema, submittedStore } = useEntryForm();
 
   async function saveGame(game: ClosedGame) {
-    await engine.saveGame(entry.group.id, game, baseWriteId);
-    setIsSaved(true);
+    submittedStore.setState(true);
+    try {
+      await engine.saveGame(entry.group.id, game, baseWriteId);
+    } catch {
+      submittedStore.setState(false);
+      playHaptic("error");
+      showToast("error", t("errors.storage"));
+      return;
+    }
     playHaptic(computeGameTotals(game).hasError ? "warning" : "success");
     router.dismissTo(getGroupPath(entry.group.id));
     await entry.draftStore.removeDrafts(game.id);
   }
 
-  const [submitForm] = useAsyncAction(
-    async () => {
-      if (isSaved) return undefined;
-      // handleSubmit would re-render every field just before the screen closes.
-      const parsed = schema.safeParse(form.getValues());
-      if (parsed.success) return saveGame(parsed.data);
+  function submitForm() {
+    if (submittedStore.getState()) return;
+    // handleSubmit would re-render every field just before the screen closes.
+    const parsed = schema.safeParse(form.getValues());
+    if (parsed.success) {
+      void saveGame(parsed.data);
+    } else {
       playHaptic("error");
-      return form.trigger(undefined, { shouldFocus: true });
-    },
-    { fallbackMessage: t("errors.storage") },
-  );
+      void form.trigger(undefined, { shouldFocus: true });
+    }
+  }
 
   return <Button label={t("common.save")} onPress={submitForm} />;
 }

@@ -1,4 +1,6 @@
 import { DateTimeInput, GridField } from "@potright/ui";
+import { millisecondsInDay } from "date-fns/constants";
+import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -12,10 +14,17 @@ export function StartTimeFields() {
   const { control } = useEntryForm().form;
   const { field: date, fieldState } = useController({ control, name: "date" });
   const { field: time } = useController({ control, name: "time", rules: { deps: "date" } });
+  // The margin of two days covers every time zone. The warning does not block the save.
+  const [latestPlausibleMs] = useState(() => Date.now() + 2 * millisecondsInDay);
+  const futureWarning =
+    Date.parse(date.value) > latestPlausibleMs ? t("entry.futureDate") : undefined;
   const pickerProps = { doneLabel: t("common.done"), isInvalid: fieldState.invalid };
   return (
     <>
-      <GridField error={translateFieldError(t, fieldState.error)} label={t("entry.date")}>
+      <GridField
+        error={translateFieldError(t, fieldState.error) ?? futureWarning}
+        label={t("entry.date")}
+      >
         <DateTimeInput
           {...pickerProps}
           formatValue={(isoTime) => formatDate(isoTime, t("common.shortDatePattern"))}

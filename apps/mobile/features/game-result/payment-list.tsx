@@ -1,10 +1,4 @@
-import {
-  type ClosedGame,
-  computeGameResult,
-  computePayments,
-  type Payment,
-  type Player,
-} from "@potright/domain";
+import type { ClosedGame, Payment, Player } from "@potright/domain";
 import { Card, Icon, PlayerChip, Row, Section, Text } from "@potright/ui";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import { useDeferredValue, useMemo } from "react";
@@ -12,6 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useFormats } from "../../lib/formats";
 import { getParty } from "../../lib/parties";
+import { getOrderedPayments } from "./ordered-payments";
 import { describePayment } from "./result-text";
 
 function PaymentRow({ players, payment }: { players: readonly Player[]; payment: Payment }) {
@@ -44,8 +39,8 @@ export function PaymentList({ players, game }: { players: readonly Player[]; gam
   // The search is exponential in the number of parties, so it runs after the screen's first frame.
   const deferredGame = useDeferredValue<ClosedGame | null>(game, null);
   const payments = useMemo(
-    () => deferredGame && computePayments(computeGameResult(deferredGame)),
-    [deferredGame],
+    () => deferredGame && getOrderedPayments(players, deferredGame),
+    [players, deferredGame],
   );
   if (!payments || deferredGame !== game) return null;
 

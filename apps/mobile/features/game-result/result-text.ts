@@ -1,8 +1,7 @@
 import {
   type Cents,
   type ClosedGame,
-  computeGameResult,
-  computePayments,
+  computeGameTotals,
   type GameTotals,
   GUESTS_ID,
   type Payment,
@@ -14,6 +13,7 @@ import type { TFunction } from "i18next";
 import { isolateText } from "../../lib/bidi";
 import type { Formats } from "../../lib/formats";
 import { getParty } from "../../lib/parties";
+import { getOrderedPayments } from "./ordered-payments";
 import { getRankingRows } from "./ranking-rows";
 
 export function describePot(
@@ -57,17 +57,16 @@ export function describeResult(
   game: ClosedGame,
 ): string {
   const { formatAmount, formatDate } = formats;
-  const result = computeGameResult(game);
   const rankingLines = getRankingRows(t, group.players, game).map(
     ({ party, rank, balance }) =>
       `${rank === null ? "" : `${rank}. `}${isolateText(party.name)}: ${formatAmount(balance)}`,
   );
-  const paymentLines = computePayments(result)?.map(
+  const paymentLines = getOrderedPayments(group.players, game)?.map(
     (payment) => `${describePayment(t, group.players, payment)}: ${formatAmount(payment.amount)}`,
   );
 
   const paragraphs = [[`${isolateText(group.name)} · ${formatDate(game.startedAt)}`], rankingLines];
-  if (!paymentLines) paragraphs.push([describeDiscrepancy(t, formats, result)]);
+  if (!paymentLines) paragraphs.push([describeDiscrepancy(t, formats, computeGameTotals(game))]);
   else if (paymentLines.length > 0) paragraphs.push([t("games.result.payments"), ...paymentLines]);
   return paragraphs.map((lines) => lines.join("\n")).join("\n\n");
 }

@@ -33,7 +33,7 @@ function GamesHeader() {
       {group.overwrittenResults.map((result) => (
         <OverwrittenNotice key={result.writeId} result={result} />
       ))}
-      {group.openGame && <ShortcutSuggestion />}
+      {group.openGame && canEditGames(group.role) && <ShortcutSuggestion />}
     </Column>
   );
 }

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 
 import { useFormats } from "../../lib/formats";
 import { getGamePath } from "../../lib/navigation";
+import { useNotedRebuys } from "../game-entry/use-noted-rebuys";
 import { useCurrentGroup } from "../groups/current-group";
 import { CloseGameDialog } from "./close-game-dialog";
 
@@ -42,6 +43,7 @@ function OpenGameSummary({ game, canClose }: { game: OpenGame; canClose: boolean
           time: formatTime(game.startedAt),
         })}
       </Text>
+      {canClose && <NotedRebuys game={game} />}
       {canClose && (
         <Row justifyContent="space-between" marginTop={10}>
           <Text color="onFill" flexShrink={1} variant="label">
@@ -51,6 +53,18 @@ function OpenGameSummary({ game, canClose }: { game: OpenGame; canClose: boolean
         </Row>
       )}
     </Column>
+  );
+}
+
+function NotedRebuys({ game }: { game: OpenGame }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormats();
+  const total = useNotedRebuys(game);
+  if (total === 0) return null;
+  return (
+    <Text color="onFillMuted" variant="caption">
+      {t("games.notedRebuys", { amount: formatAmount(total) })}
+    </Text>
   );
 }
 

@@ -29,6 +29,11 @@ export function GroupCard({ group }: { group: GroupView }) {
             ? t("groups.lastGame", { date: formatDate(lastGame.startedAt) })
             : t("games.none")}
         </Text>
+        {group.openGame && (
+          <Text color="accent" variant="label">
+            {t("groups.playingNow")}
+          </Text>
+        )}
         <Row aria-hidden gap={3} marginTop={8}>
           {group.players.slice(0, MAX_CHIP_COUNT).map((player) => (
             <PlayerChip color={player.color} key={player.id} name={player.name} size={26} />

@@ -70,8 +70,10 @@ export const StandingCard = memo(function StandingCard({ party, standing }: Stan
           </Text>
           <PlayerChip color={party.color} name={party.name} rank={rank} />
           <Column flex={1}>
-            <Row columnGap={8} flexWrap="wrap" justifyContent="space-between">
-              <Text variant="rowTitle">{party.name}</Text>
+            <Row columnGap={8} flexWrap="wrap" justifyContent="flex-end">
+              <Text flexGrow={1} variant="rowTitle">
+                {party.name}
+              </Text>
               <BalanceText balance={total} variant="figure" />
             </Row>
             <Text color="textMuted" variant="caption">

@@ -1,9 +1,11 @@
 import { useSyncEngine } from "@potright/client";
 import { canEditGames, type OverwrittenResult } from "@potright/domain";
-import { Button, Notice } from "@potright/ui";
+import { Button, Dialog, Notice } from "@potright/ui";
 import GitCompareArrows from "lucide-react-native/icons/git-compare-arrows";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Confirmation } from "../../components/confirmation";
 import { useFormats } from "../../lib/formats";
 import { useAsyncAction } from "../../lib/use-async-action";
 import { RankingList } from "../game-result/ranking-list";
@@ -15,7 +17,8 @@ export function OverwrittenNotice({ result }: { result: OverwrittenResult }) {
   const engine = useSyncEngine();
   const group = useCurrentGroup();
   const [keepResult] = useAsyncAction(() => engine.keepOverwrittenResult(group.id, result));
-  const [dismissResult] = useAsyncAction(() => engine.dismissOverwrittenResult(group.id, result));
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const closeDialog = () => setIsDialogOpen(false);
 
   const actions = canEditGames(group.role) && (
     <>
@@ -30,7 +33,7 @@ export function OverwrittenNotice({ result }: { result: OverwrittenResult }) {
         fillsRow
         isCompact
         label={t("common.dismiss")}
-        onPress={dismissResult}
+        onPress={() => setIsDialogOpen(true)}
         variant="onTint"
       />
     </>
@@ -44,6 +47,16 @@ export function OverwrittenNotice({ result }: { result: OverwrittenResult }) {
       tone="warning"
     >
       <RankingList game={result.game} players={group.players} />
+      {isDialogOpen && (
+        <Dialog onClose={closeDialog} title={t("sync.discardTitle")}>
+          <Confirmation
+            confirmLabel={t("common.discard")}
+            message={t("sync.dismissMessage")}
+            onClose={closeDialog}
+            onConfirm={() => engine.dismissOverwrittenResult(group.id, result)}
+          />
+        </Dialog>
+      )}
     </Notice>
   );
 }
