@@ -7,7 +7,10 @@ import {
   getGameRows,
   joinGroup,
   openGroup,
+  openTab,
   pressButton,
+  pressDialogButton,
+  recordGame,
   selectMenuItem,
   setUpGroup,
   signInAs,
@@ -83,6 +86,57 @@ for (const colorScheme of ["light", "dark"] as const) {
         await expectAccessible(page);
         await pressButton(page, "Back");
       }
+    });
+
+    test("on the scoreboard, charts and stats", async ({ page }) => {
+      await openDemoGroup(page);
+      for (const [name, testId] of [
+        ["Scoreboard", "scoreboard-row"],
+        ["Charts", "chart"],
+        ["Stats", "player-stats"],
+      ]) {
+        await openTab(page, name);
+        await page.getByTestId(testId).first().waitFor();
+        await expectAccessible(page);
+      }
+    });
+
+    test("on export and import", async ({ page }) => {
+      await openDemoGroup(page);
+      await selectMenuItem(page, "Export");
+      const [download] = await Promise.all([
+        page.waitForEvent("download"),
+        pressButton(page, /^Backup/),
+      ]);
+      await expectAccessible(page);
+      await page.goto("/");
+      const [fileChooser] = await Promise.all([
+        page.waitForEvent("filechooser"),
+        pressButton(page, "Import"),
+      ]);
+      await fileChooser.setFiles(await download.path());
+      await getButton(page, "Replace group").waitFor();
+      await expectAccessible(page);
+      await pressButton(page, "Replace group");
+      await expectAccessible(page);
+    });
+
+    test("on Not saved", async ({ page, openDevice }) => {
+      await openDemoGroup(page);
+      await page.context().setOffline(true);
+      await recordGame(page, "5", { Maya: "35" });
+      const secondDevice = await openDevice();
+      await openDemoGroup(secondDevice);
+      await selectMenuItem(secondDevice, "Delete group");
+      await Promise.all([
+        secondDevice.waitForResponse(/writeId=/),
+        pressDialogButton(secondDevice, "Delete"),
+      ]);
+      await page.context().setOffline(false);
+      await page.getByText("No groups yet").waitFor();
+      await pressButton(page, "Review");
+      await getButton(page, "Retry").waitFor();
+      await expectAccessible(page);
     });
 
     test("on the share screen", async ({ page, openDevice }) => {
