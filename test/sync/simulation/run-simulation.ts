@@ -80,7 +80,7 @@ async function waitUntilIdle(world: World) {
 }
 
 /** Ends all faults, lets each past user of each phone send their outbox, and checks the outcome. */
-async function endFaults(world: World) {
+async function endFaultsAndVerify(world: World) {
   for (const { phone } of world.devices) {
     phone.scheduleKill(Infinity);
     phone.backend.setOnline(true);
@@ -139,7 +139,7 @@ export async function runSimulation(
     }
     await runFaultPhase(world);
 
-    await endFaults(world);
+    await endFaultsAndVerify(world);
     return world.tracker.countSaves();
   } finally {
     for (const { phone } of world.devices) phone.killApp();
