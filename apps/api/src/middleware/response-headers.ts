@@ -19,7 +19,7 @@ export function setSecurityHeaders(connectOrigins: readonly string[]): Middlewar
       formAction: ["'self'"],
       frameAncestors: ["'none'"],
     },
-    // Any opener policy would disconnect the sign-in popup from the app when it returns.
+    // Off until it is confirmed that the sign-in state in sessionStorage survives the redirect with it.
     crossOriginOpenerPolicy: false,
     strictTransportSecurity: "max-age=31536000",
     xFrameOptions: "DENY",
