@@ -1,4 +1,4 @@
-import { Button, FieldError, Row, Text } from "@potright/ui";
+import { Button, Dialog, FieldError, Row, Text } from "@potright/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -34,5 +34,13 @@ export function Confirmation({ message, confirmLabel, onConfirm, onClose }: Conf
         />
       </Row>
     </>
+  );
+}
+
+export function ConfirmationDialog({ title, ...props }: ConfirmationProps & { title: string }) {
+  return (
+    <Dialog onClose={props.onClose} title={title}>
+      <Confirmation {...props} />
+    </Dialog>
   );
 }

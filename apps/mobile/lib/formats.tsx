@@ -11,6 +11,8 @@ import { createRequiredContext } from "./required-context";
 export interface Formats extends AmountFormat {
   /** The day at the game's location. `pattern` is a date-fns pattern. */
   formatDate: (startedAt: string, pattern?: string) => string;
+  /** The same day without its weekday. */
+  formatShortDate: (startedAt: string) => string;
   /** The time at the game's location. */
   formatTime: (startedAt: string) => string;
   formatDuration: (durationMin: number) => string;
@@ -47,6 +49,7 @@ export function FormatsProvider({ children }: { children: ReactNode }) {
     return {
       ...createAmountFormat(getNumberLocale(locale), locale.digitGroupingSeparator ?? ""),
       formatDate,
+      formatShortDate: (startedAt) => formatDate(startedAt, t("common.shortDatePattern")),
       formatTime: (startedAt) =>
         formatDate(startedAt, uses24hourClock === false ? "h:mm a" : "HH:mm"),
       formatDuration: (durationMin) => formatDuration(t, durationMin),

@@ -1,10 +1,10 @@
 import { useSessionManager, useSyncStatus } from "@potright/client";
-import { Button, Column, Dialog, FormLayout, FooterBar, Section, Text } from "@potright/ui";
+import { Button, Column, FormLayout, FooterBar, Section, Text } from "@potright/ui";
 import LogOut from "lucide-react-native/icons/log-out";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Confirmation } from "../../components/confirmation";
+import { ConfirmationDialog } from "../../components/confirmation";
 import { Screen } from "../../components/screen";
 import { useAsyncAction } from "../../lib/use-async-action";
 import { useServices } from "../../services/app-services";
@@ -57,24 +57,22 @@ export function AccountScreen() {
         </Column>
       </FormLayout>
       {openDialog === "signOut" && (
-        <Dialog onClose={closeDialog} title={t("account.signOutTitle")}>
-          <Confirmation
-            confirmLabel={t("account.signOut")}
-            message={t("account.signOutMessage", { count: pendingWriteCount })}
-            onClose={closeDialog}
-            onConfirm={sessionManager.signOut}
-          />
-        </Dialog>
+        <ConfirmationDialog
+          confirmLabel={t("account.signOut")}
+          message={t("account.signOutMessage", { count: pendingWriteCount })}
+          onClose={closeDialog}
+          onConfirm={sessionManager.signOut}
+          title={t("account.signOutTitle")}
+        />
       )}
       {openDialog === "delete" && (
-        <Dialog onClose={closeDialog} title={t("account.deleteTitle")}>
-          <Confirmation
-            confirmLabel={t("account.delete")}
-            message={t("account.deleteMessage")}
-            onClose={closeDialog}
-            onConfirm={deleteAccount}
-          />
-        </Dialog>
+        <ConfirmationDialog
+          confirmLabel={t("account.delete")}
+          message={t("account.deleteMessage")}
+          onClose={closeDialog}
+          onConfirm={deleteAccount}
+          title={t("account.deleteTitle")}
+        />
       )}
     </Screen>
   );

@@ -37,7 +37,6 @@ export function DisplayNameForm() {
           autoCapitalize="words"
           label={t("account.displayName")}
           onSubmitEditing={() => saveDisplayName()}
-          returnKeyType="done"
         />
       </Field>
       <Text color="textMuted" variant="caption">

@@ -10,7 +10,7 @@ import { useEntryForm } from "./entry-form-provider";
 
 export function StartTimeFields() {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormats();
+  const { formatShortDate, formatTime } = useFormats();
   const { control } = useEntryForm().form;
   const { field: date, fieldState } = useController({ control, name: "date" });
   const { field: time } = useController({ control, name: "time", rules: { deps: "date" } });
@@ -27,7 +27,7 @@ export function StartTimeFields() {
       >
         <DateTimeInput
           {...pickerProps}
-          formatValue={(isoTime) => formatDate(isoTime, t("common.shortDatePattern"))}
+          formatValue={formatShortDate}
           label={t("entry.date")}
           mode="date"
           onChange={date.onChange}

@@ -1,11 +1,11 @@
 import { useSyncEngine } from "@potright/client";
 import type { ClosedGame } from "@potright/domain";
-import { Dialog, IconButton } from "@potright/ui";
+import { IconButton } from "@potright/ui";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Confirmation } from "../../components/confirmation";
+import { ConfirmationDialog } from "../../components/confirmation";
 import { getGroupPath, navigateBack } from "../../lib/navigation";
 import { useDraftStore } from "../game-entry/entry-draft";
 import { useCurrentGroup } from "../groups/current-group";
@@ -25,14 +25,13 @@ function DeleteGameDialog({ game, onClose }: { game: ClosedGame; onClose: () => 
   }
 
   return (
-    <Dialog onClose={onClose} title={t("games.result.deleteTitle")}>
-      <Confirmation
-        confirmLabel={t("common.delete")}
-        message={t("games.result.deleteMessage")}
-        onClose={onClose}
-        onConfirm={deleteGame}
-      />
-    </Dialog>
+    <ConfirmationDialog
+      confirmLabel={t("common.delete")}
+      message={t("games.result.deleteMessage")}
+      onClose={onClose}
+      onConfirm={deleteGame}
+      title={t("games.result.deleteTitle")}
+    />
   );
 }
 

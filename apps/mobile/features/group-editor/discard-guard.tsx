@@ -1,10 +1,9 @@
-import { Dialog } from "@potright/ui";
 import { useIsFocused, useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Confirmation } from "../../components/confirmation";
+import { ConfirmationDialog } from "../../components/confirmation";
 
 /** Asks before the screen is left, by button or by gesture, while it has unsaved changes. */
 export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
@@ -18,13 +17,12 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
   if (!useIsFocused() && blockedAction) closeDialog();
   if (!blockedAction) return null;
   return (
-    <Dialog onClose={closeDialog} title={t("groups.editor.discardTitle")}>
-      <Confirmation
-        confirmLabel={t("common.discard")}
-        message={t("groups.editor.discardMessage")}
-        onClose={closeDialog}
-        onConfirm={async () => navigation.dispatch(blockedAction)}
-      />
-    </Dialog>
+    <ConfirmationDialog
+      confirmLabel={t("common.discard")}
+      message={t("groups.editor.discardMessage")}
+      onClose={closeDialog}
+      onConfirm={async () => navigation.dispatch(blockedAction)}
+      title={t("groups.editor.discardTitle")}
+    />
   );
 }

@@ -1,17 +1,17 @@
 import { useSyncEngine } from "@potright/client";
 import { canEditGames, createStartTime, type Member } from "@potright/domain";
-import { Card, Column, Dialog, IconButton, Row, Text, Toggle } from "@potright/ui";
+import { Card, Column, IconButton, Row, Text, Toggle } from "@potright/ui";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Confirmation } from "../../components/confirmation";
+import { ConfirmationDialog } from "../../components/confirmation";
 import { useFormats } from "../../lib/formats";
 import { useAsyncAction } from "../../lib/use-async-action";
 
 export function MemberCard({ groupId, member }: { groupId: string; member: Member }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormats();
+  const { formatShortDate } = useFormats();
   const engine = useSyncEngine();
   const name = member.displayName || t("sharing.unnamedMember");
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -31,10 +31,7 @@ export function MemberCard({ groupId, member }: { groupId: string; member: Membe
           <Text variant="rowTitle">{name}</Text>
           <Text color="textMuted" variant="caption">
             {t("sharing.joined", {
-              date: formatDate(
-                createStartTime(Date.parse(member.joinedAt)),
-                t("common.shortDatePattern"),
-              ),
+              date: formatShortDate(createStartTime(Date.parse(member.joinedAt))),
             })}
           </Text>
         </Column>
@@ -53,14 +50,13 @@ export function MemberCard({ groupId, member }: { groupId: string; member: Membe
         </Row>
       </Row>
       {isDialogOpen && (
-        <Dialog onClose={closeDialog} title={t("sharing.removeTitle", { name })}>
-          <Confirmation
-            confirmLabel={t("sharing.remove")}
-            message={t("sharing.removeMessage")}
-            onClose={closeDialog}
-            onConfirm={() => engine.removeMember(groupId, member.userId)}
-          />
-        </Dialog>
+        <ConfirmationDialog
+          confirmLabel={t("sharing.remove")}
+          message={t("sharing.removeMessage")}
+          onClose={closeDialog}
+          onConfirm={() => engine.removeMember(groupId, member.userId)}
+          title={t("sharing.removeTitle", { name })}
+        />
       )}
     </Card>
   );

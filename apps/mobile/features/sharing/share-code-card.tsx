@@ -1,11 +1,11 @@
 import { useSyncEngine } from "@potright/client";
-import { Button, Card, Dialog, Row, Text, useToast } from "@potright/ui";
+import { Button, Card, Row, Text, useToast } from "@potright/ui";
 import Copy from "lucide-react-native/icons/copy";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Confirmation } from "../../components/confirmation";
+import { ConfirmationDialog } from "../../components/confirmation";
 import { useAsyncAction } from "../../lib/use-async-action";
 import { copyText } from "../../platform/clipboard";
 
@@ -50,14 +50,13 @@ export function ShareCodeCard({ groupId, shareCode }: { groupId: string; shareCo
         />
       </Row>
       {isDialogOpen && (
-        <Dialog onClose={closeDialog} title={t("sharing.renewTitle")}>
-          <Confirmation
-            confirmLabel={t("sharing.renew")}
-            message={t("sharing.renewMessage")}
-            onClose={closeDialog}
-            onConfirm={() => engine.renewShareCode(groupId)}
-          />
-        </Dialog>
+        <ConfirmationDialog
+          confirmLabel={t("sharing.renew")}
+          message={t("sharing.renewMessage")}
+          onClose={closeDialog}
+          onConfirm={() => engine.renewShareCode(groupId)}
+          title={t("sharing.renewTitle")}
+        />
       )}
     </Card>
   );

@@ -1,20 +1,10 @@
 import { type RejectedGame, useRejectedGames, useSyncEngine } from "@potright/client";
-import {
-  Badge,
-  Button,
-  Card,
-  Column,
-  Dialog,
-  EmptyState,
-  Row,
-  ScrollColumn,
-  Text,
-} from "@potright/ui";
+import { Badge, Button, Card, Column, EmptyState, Row, ScrollColumn, Text } from "@potright/ui";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Confirmation } from "../../components/confirmation";
+import { ConfirmationDialog } from "../../components/confirmation";
 import { Screen } from "../../components/screen";
 import { useFormats } from "../../lib/formats";
 import { useAsyncAction } from "../../lib/use-async-action";
@@ -49,14 +39,13 @@ function RejectedGameCard({ rejectedGame }: { rejectedGame: RejectedGame }) {
         <Button fillsRow label={t("sync.retry")} onPress={retryGame} />
       </Row>
       {isDialogOpen && (
-        <Dialog onClose={closeDialog} title={t("sync.discardTitle")}>
-          <Confirmation
-            confirmLabel={t("common.discard")}
-            message={t("sync.discardMessage")}
-            onClose={closeDialog}
-            onConfirm={() => engine.discardRejectedGame(writeId)}
-          />
-        </Dialog>
+        <ConfirmationDialog
+          confirmLabel={t("common.discard")}
+          message={t("sync.discardMessage")}
+          onClose={closeDialog}
+          onConfirm={() => engine.discardRejectedGame(writeId)}
+          title={t("sync.discardTitle")}
+        />
       )}
     </Card>
   );

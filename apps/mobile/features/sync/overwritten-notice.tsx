@@ -1,11 +1,11 @@
 import { useSyncEngine } from "@potright/client";
 import { canEditGames, type OverwrittenResult } from "@potright/domain";
-import { Button, Dialog, Notice } from "@potright/ui";
+import { Button, Notice } from "@potright/ui";
 import GitCompareArrows from "lucide-react-native/icons/git-compare-arrows";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Confirmation } from "../../components/confirmation";
+import { ConfirmationDialog } from "../../components/confirmation";
 import { useFormats } from "../../lib/formats";
 import { useAsyncAction } from "../../lib/use-async-action";
 import { RankingList } from "../game-result/ranking-list";
@@ -48,14 +48,13 @@ export function OverwrittenNotice({ result }: { result: OverwrittenResult }) {
     >
       <RankingList game={result.game} players={group.players} />
       {isDialogOpen && (
-        <Dialog onClose={closeDialog} title={t("sync.discardTitle")}>
-          <Confirmation
-            confirmLabel={t("common.discard")}
-            message={t("sync.dismissMessage")}
-            onClose={closeDialog}
-            onConfirm={() => engine.dismissOverwrittenResult(group.id, result)}
-          />
-        </Dialog>
+        <ConfirmationDialog
+          confirmLabel={t("common.discard")}
+          message={t("sync.dismissMessage")}
+          onClose={closeDialog}
+          onConfirm={() => engine.dismissOverwrittenResult(group.id, result)}
+          title={t("sync.discardTitle")}
+        />
       )}
     </Notice>
   );

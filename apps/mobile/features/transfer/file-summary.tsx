@@ -8,10 +8,10 @@ import { useFormats } from "../../lib/formats";
 
 function DateRange({ games }: { games: readonly Game[] }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormats();
+  const { formatShortDate } = useFormats();
   const sortedGames = useMemo(() => sortNewestFirst(games), [games]);
   const [first, last] = [sortedGames.at(-1), sortedGames[0]].map(
-    (game) => game && formatDate(game.startedAt, t("common.shortDatePattern")),
+    (game) => game && formatShortDate(game.startedAt),
   );
   if (!first) return null;
   return (

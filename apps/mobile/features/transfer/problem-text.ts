@@ -7,12 +7,12 @@ import type { Formats } from "../../lib/formats";
 /** Returns the line under "File not valid", such as: Game 3 (8 Jan 2027), Ann: “gain” is below 0. */
 export function describeProblem(
   t: TFunction,
-  { formatDate }: Formats,
+  { formatShortDate }: Formats,
   { cause, field, game, playerName, playerIndex }: FileProblem,
 ): string {
   const locationParts: string[] = [];
   if (game?.startedAt) {
-    const date = formatDate(game.startedAt, t("common.shortDatePattern"));
+    const date = formatShortDate(game.startedAt);
     locationParts.push(t("transfer.problem.datedGame", { position: game.index + 1, date }));
   } else if (game) {
     locationParts.push(t("transfer.problem.game", { position: game.index + 1 }));
